@@ -1,0 +1,95 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// A folder may import those after it, never those before it.
+const layers = [
+  'shell',
+  'navigation',
+  'screens',
+  'features',
+  'hooks',
+  'ui',
+  'store',
+  'services',
+  'theme',
+  'i18n',
+  'lib',
+];
+
+const missingInHermes = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((ban) => ({ ...ban, message: 'Hermes lacks it, so it would fail on a phone only.' }));
+
+const heavyIndexes = ['date-fns', 'date-fns/locale', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
+  (name) => ({ name, message: 'Import the one part that you need: the index slows start-up.' }),
+);
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'server/dist'] },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // The type checker answers these, and far sooner.
+    rules: { 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['__tests__/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.slice(1).map((layer, index) => ({
+            target: `./src/${layer}`,
+            from: layers.slice(0, index + 1).map((higher) => `./src/${higher}`),
+          })),
+        },
+      ],
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-imports': ['error', { paths: heavyIndexes }],
+    },
+  },
+  {
+    files: ['src/lib/**', 'src/i18n/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: heavyIndexes,
+          patterns: [
+            {
+              regex: '^(react|expo|@react-|@expo/|node:|zustand)',
+              message: 'Rules and wording stay free of React and I/O.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.object.name='Date'][callee.property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Rules have no clock of their own: take the instant as an argument.',
+        },
+      ],
+    },
+  },
+]);

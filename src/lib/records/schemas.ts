@@ -1,0 +1,191 @@
+import * as z from 'zod';
+
+import { fitsCurrency } from '../money/amounts';
+import { dayOf, daysBetween } from '../time/days';
+import {
+  amountField,
+  countryField,
+  currencyField,
+  dayField,
+  degreesField,
+  idField,
+  lineField,
+  optional,
+  orderField,
+  proseField,
+  requiredLineField,
+  stampField,
+  wallTimeField,
+  zoneField,
+} from './fields';
+
+// The one description of each record. Tables, archives and sync all work from it, so a new field is an
+// edit here, with a default, and a migration. The write path adds `updatedAt`.
+
+export const MAX_CRUISE_NIGHTS = 365;
+export const MAX_ENTRY_PHOTOS = 10;
+export const NEUTRAL_MOOD = 3;
+export const expenseCategories = [
+  'onboard',
+  'drinks',
+  'excursion',
+  'dining',
+  'shopping',
+  'transport',
+  'tips',
+  'other',
+] as const;
+
+/** A rule across fields. It reports at `field` as soon as all that it `needs` is valid. */
+function at(field: string, error: string, needs: string[]): z.core.$ZodCustomParams {
+  return {
+    path: [field],
+    error,
+    when: ({ issues }) => issues.every(({ path }) => path?.length && !needs.includes(String(path[0]))),
+  };
+}
+
+const CRUISE_DATES = ['startDate', 'endDate'];
+
+const portSchema = z.object({
+  id: idField,
+  name: requiredLineField,
+  countryCode: countryField,
+  lat: degreesField(90),
+  lon: degreesField(180),
+  timezone: zoneField,
+});
+
+const cruiseSchema = z
+  .object({
+    id: idField,
+    name: requiredLineField,
+    cruiseLine: lineField.default(''),
+    ship: requiredLineField,
+    cabin: optional(lineField),
+    startDate: dayField,
+    endDate: dayField,
+    /** 0 is unrated. */
+    rating: z.int().min(0).max(5).default(0),
+    notes: proseField.default(''),
+    budgetAmount: optional(amountField.regex(/^[^-]/, 'faults.amountNegative')),
+    budgetCurrency: currencyField.default('EUR'),
+    /** Samples stay out of sync and export. */
+    isSample: z.boolean().default(false),
+    createdAt: stampField,
+  })
+  .refine(
+    (cruise) => cruise.endDate >= cruise.startDate,
+    at('endDate', 'faults.endBeforeStart', CRUISE_DATES),
+  )
+  .refine(
+    (cruise) => daysBetween(cruise.startDate, cruise.endDate) <= MAX_CRUISE_NIGHTS,
+    at('endDate', 'faults.cruiseTooLong', CRUISE_DATES),
+  )
+  .refine(
+    (cruise) => fitsCurrency(cruise.budgetAmount ?? '0', cruise.budgetCurrency),
+    at('budgetAmount', 'faults.amountDecimals', ['budgetAmount', 'budgetCurrency']),
+  );
+
+const stopSchema = z
+  .object({
+    id: idField,
+    cruiseId: idField,
+    kind: z.enum(['port', 'sea']),
+    portId: optional(idField),
+    /** A sea day's label, or the name of a port that matched nothing in the catalogue. */
+    label: optional(requiredLineField),
+    dayDate: dayField,
+    order: orderField.default(0),
+    arrival: optional(wallTimeField),
+    departure: optional(wallTimeField),
+    allAboard: optional(wallTimeField),
+    missed: z.boolean().default(false),
+  })
+  .refine(
+    (stop) => (stop.kind === 'port' ? (stop.portId ?? stop.label) !== null : stop.portId === null),
+    at('portId', 'faults.port', ['kind', 'portId', 'label']),
+  )
+  .refine(
+    (stop) => stop.arrival === null || dayOf(stop.arrival) === stop.dayDate,
+    at('arrival', 'faults.timeOffItsDay', ['arrival', 'dayDate']),
+  )
+  .refine(
+    (stop) => stop.departure === null || stop.departure >= (stop.arrival ?? stop.dayDate),
+    at('departure', 'faults.departureBeforeArrival', ['arrival', 'departure', 'dayDate']),
+  );
+
+const excursionSchema = z
+  .object({
+    id: idField,
+    cruiseId: idField,
+    stopId: idField,
+    title: requiredLineField,
+    startTime: optional(wallTimeField),
+    cost: optional(amountField),
+    currency: optional(currencyField),
+    notes: proseField.default(''),
+  })
+  .refine(
+    ({ cost, currency }) => cost === null || (currency !== null && fitsCurrency(cost, currency)),
+    at('cost', 'faults.amountDecimals', ['cost', 'currency']),
+  );
+
+const entrySchema = z
+  .object({
+    id: idField,
+    cruiseId: idField,
+    stopId: optional(idField),
+    dayDate: dayField,
+    time: wallTimeField,
+    /** Where the entry was written. The phone's zone never changes how `time` reads. */
+    timezone: zoneField,
+    mood: z.int().min(1).max(5).default(NEUTRAL_MOOD),
+    text: proseField.default(''),
+  })
+  .refine(
+    (entry) => dayOf(entry.time) === entry.dayDate,
+    at('time', 'faults.timeOffItsDay', ['time', 'dayDate']),
+  );
+
+const photoSchema = z.object({
+  id: idField,
+  cruiseId: idField,
+  ownerType: z.enum(['stop', 'journal']),
+  ownerId: idField,
+  /** Relative to the app's documents, whose place changes with each iOS update. */
+  localUri: z.string().regex(/^photos\/[\w-]{1,64}\.jpg$/),
+  width: z.int().positive(),
+  height: z.int().positive(),
+  takenAt: optional(wallTimeField),
+  order: orderField.default(0),
+});
+
+const expenseSchema = z
+  .object({
+    id: idField,
+    cruiseId: idField,
+    stopId: optional(idField),
+    /** The excursion whose cost this is, so that it is not added twice. */
+    excursionId: optional(idField),
+    date: dayField,
+    category: z.enum(expenseCategories),
+    amount: amountField,
+    currency: currencyField,
+    note: lineField.default(''),
+  })
+  .refine(
+    ({ amount, currency }) => fitsCurrency(amount, currency),
+    at('amount', 'faults.amountDecimals', ['amount', 'currency']),
+  );
+
+/** Parents stand before their children. `port` holds the user's own ports, not the catalogue. */
+export const recordSchemas = {
+  port: portSchema,
+  cruise: cruiseSchema,
+  stop: stopSchema,
+  excursion: excursionSchema,
+  entry: entrySchema,
+  photo: photoSchema,
+  expense: expenseSchema,
+};

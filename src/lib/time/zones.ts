@@ -1,0 +1,59 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { tz } from 'moment-timezone';
+
+import { type Day, type WallTime, dayFromNumber, dayOf } from './days';
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+/** An IANA zone name. Offsets come from bundled data, so every phone and test agrees on them. */
+export type Zone = string;
+
+/** The present, as the phone sees it. */
+export interface Moment {
+  now: Instant;
+  phoneZone: Zone;
+}
+
+export function isKnownZone(zone: string): boolean {
+  return tz.zone(zone) !== null;
+}
+
+function rulesOf(zone: Zone): NonNullable<ReturnType<typeof tz.zone>> {
+  const rules = tz.zone(zone);
+  if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
+  return rules;
+}
+
+/** A time that a clock change skips moves forward; a repeated one is the first. */
+export function instantOf(wall: WallTime, zone: Zone): Instant {
+  const asUtc = Date.parse(`${wall}Z`);
+  return asUtc + Math.round(rulesOf(zone).parse(asUtc) * millisecondsInMinute);
+}
+
+export function minutesAheadOfUtc(instant: Instant, zone: Zone): number {
+  return -rulesOf(zone).utcOffset(instant);
+}
+
+export function wallTimeAt(instant: Instant, zone: Zone): WallTime {
+  const shifted = instant + Math.round(minutesAheadOfUtc(instant, zone) * millisecondsInMinute);
+  return new Date(shifted).toISOString().slice(0, 16);
+}
+
+export function dayAt(instant: Instant, zone: Zone): Day {
+  return dayOf(wallTimeAt(instant, zone));
+}
+
+export function dayBegins(day: Day, zone: Zone): Instant {
+  return instantOf(`${day}T00:00`, zone);
+}
+
+/** The first instant at which the day is over. */
+export function dayOver(day: Day, zone: Zone): Instant {
+  return instantOf(`${day}T24:00`, zone);
+}
+
+/** Days before `first` are over in every zone, and days after `last` have begun in none. */
+export function daysInPlay(now: Instant): { first: Day; last: Day } {
+  const today = Math.floor(now / millisecondsInDay);
+  return { first: dayFromNumber(today - 1), last: dayFromNumber(today + 1) };
+}

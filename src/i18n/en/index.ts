@@ -1,0 +1,41 @@
+import atlas from './atlas.json';
+import booking from './booking.json';
+import calendar from './calendar.json';
+import common from './common.json';
+import cruises from './cruises.json';
+import drafts from './drafts.json';
+import expenses from './expenses.json';
+import faults from './faults.json';
+import files from './files.json';
+import insights from './insights.json';
+import itinerary from './itinerary.json';
+import journal from './journal.json';
+import logbook from './logbook.json';
+import photos from './photos.json';
+import ports from './ports.json';
+import settings from './settings.json';
+import stops from './stops.json';
+import sync from './sync.json';
+import widgets from './widgets.json';
+
+export const en = {
+  atlas,
+  booking,
+  calendar,
+  common,
+  cruises,
+  drafts,
+  expenses,
+  faults,
+  files,
+  insights,
+  itinerary,
+  journal,
+  logbook,
+  photos,
+  ports,
+  settings,
+  stops,
+  sync,
+  widgets,
+};

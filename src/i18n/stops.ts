@@ -1,0 +1,44 @@
+import { countryName } from '../lib/ports/countries';
+import type { Port, Stop } from '../lib/records/types';
+import { dayOf, daysBetween } from '../lib/time/days';
+import type { DateWording } from './dates';
+import type { Language } from './locale';
+import type { Translate } from './translate';
+
+export interface StopWording {
+  portName(port: Port): string;
+  countryName(countryCode: string): string;
+  /** The port's name, a sea day's label, or "At sea". */
+  stopName(stop: Pick<Stop, 'kind' | 'label'> & { port: Port | null }): string;
+  /** "08:00–17:00", "09:00–01:00 +1", "dep 18:00", "arr 08:00", or nothing. */
+  stopTimes(stop: Pick<Stop, 'dayDate' | 'arrival' | 'departure'>): string;
+  /** To the minute: "9 h 20 min". */
+  exactStay(minutes: number): string;
+  /** To the half hour, as the dial has it: "9½ h". A short call never reads as none. */
+  roundedStay(minutes: number): string;
+}
+
+export function stopWording(language: Language, t: Translate, { clock }: DateWording): StopWording {
+  const portName = (port: Port): string => (language === 'de' && port.nameDe) || port.name;
+  return {
+    portName,
+    countryName: (countryCode) => countryName(countryCode, language),
+    stopName: ({ kind, label, port }) =>
+      port ? portName(port) : (label ?? t(kind === 'sea' ? 'common.atSea' : 'common.unknownPort')),
+    stopTimes({ dayDate, arrival, departure }) {
+      if (!departure) return arrival ? t('common.arrives', { time: clock(arrival) }) : '';
+      const daysLater = daysBetween(dayDate, dayOf(departure));
+      const time = `${clock(departure)}${daysLater ? ` +${daysLater}` : ''}`;
+      return arrival ? `${clock(arrival)}–${time}` : t('common.departs', { time });
+    },
+    exactStay(total) {
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      if (!hours) return t('common.minutes', { minutes });
+      return t(minutes ? 'common.hoursMinutes' : 'common.hours', { hours, minutes });
+    },
+    roundedStay(minutes) {
+      const halves = Math.max(1, Math.round(minutes / 30));
+      return t('common.hours', { hours: `${Math.floor(halves / 2) || ''}${halves % 2 ? '½' : ''}` });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's connection that the app uses. */
+export interface Database {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+/** `WHERE id IN ${LIST}`, bound to `JSON.stringify(ids)`, takes any number of values as one parameter. */
+export const LIST = '(SELECT value FROM json_each(?))';
+
+export async function inTransaction<T>(db: Database, work: () => Promise<T>): Promise<T> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back by itself, and refuses to do it again.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** The values of a query's only column, which must be named `value`. */
+export async function selectValues<T extends SqlValue>(
+  db: Database,
+  sql: string,
+  params: SqlValue[] = [],
+): Promise<T[]> {
+  const [row] = await db.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(value) AS json FROM (${sql})`,
+    params,
+  );
+  return JSON.parse(row?.json ?? '[]') as T[];
+}

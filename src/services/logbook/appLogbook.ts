@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { Fault } from '../../lib/fault';
+import { documents } from '../files/documents';
+import { type Logbook, createLogbook } from './logbook';
+
+const DATABASE_NAME = 'logbook.db';
+
+// Android closes the shared connection when a second handle is collected, so a retry reuses the first.
+let connection: Awaited<ReturnType<typeof openDatabaseAsync>> | undefined;
+let opened: Logbook | undefined;
+
+export async function openAppLogbook(): Promise<Logbook> {
+  try {
+    connection ??= await openDatabaseAsync(DATABASE_NAME);
+    opened ??= await createLogbook({ db: connection, files: documents, clock: () => Date.now() });
+    return opened;
+  } catch (error) {
+    if (error instanceof Fault) throw error;
+    throw new Fault('faults.databaseUnreadable', { detail: String(error) }, { cause: error });
+  }
+}
+
+/** The user's logbook. The start-up gate has opened it before any screen shows. */
+export function appLogbook(): Logbook {
+  if (!opened) throw new Error('The logbook is not open yet');
+  return opened;
+}

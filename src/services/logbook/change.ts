@@ -1,0 +1,31 @@
+import type { RecordIds, RecordInputs, RecordType, StoredRecords, Tombstone } from '../../lib/records/types';
+import type { Database } from '../db/database';
+
+/** One all-or-nothing change to the logbook. */
+export interface Change {
+  /** New or edited records. Each is checked and stamped; a user's write skips those that did not change. */
+  put?: RecordInputs;
+  /** Deleted after `put` is stored. Their children go with them or are unlinked. */
+  remove?: RecordIds;
+  /** What another device wrote, stored first and with its own stamps. Nothing cascades from it. */
+  received?: { records?: StoredRecords; tombstones?: readonly Tombstone[] };
+}
+
+/** Works out a change from the stored records, inside the transaction that then applies it. */
+export type ChangePlan = (db: Database) => Promise<Change>;
+
+export type ChangeOrigin = 'user' | 'import' | 'sync';
+
+/** What screens, widgets and sync hear after each write that changed something. */
+export interface Announcement {
+  origin: ChangeOrigin;
+  types: ReadonlySet<RecordType>;
+  cruiseIds: ReadonlySet<string>;
+}
+
+/** A record that a write stores or deletes. */
+export interface Touched {
+  recordType: RecordType;
+  recordId: string;
+  cruiseId: string | null;
+}

@@ -1,0 +1,78 @@
+import type { Port } from '../records/types';
+import { type Day, dayOf } from '../time/days';
+import { type Instant, dayAt, daysInPlay } from '../time/zones';
+import { type PlacedStop, type Voyage, isCall } from '../voyage/voyage';
+
+/** A stop at a known port, with the cruise that made it. */
+export interface PortCall {
+  voyage: Voyage;
+  stop: PlacedStop;
+  port: Port;
+}
+
+/** A visit counts once its day is over in its port's zone. */
+export type Standing = 'counted' | 'today' | 'booked';
+
+/** One stay in a port. A turnaround is one visit with a call from each cruise. */
+export interface Visit {
+  port: Port;
+  day: Day;
+  lastDay: Day;
+  standing: Standing;
+  calls: PortCall[];
+}
+
+/** Earliest start first, in an order that every device agrees on. */
+export function inSailingOrder(voyages: readonly Voyage[]): Voyage[] {
+  return voyages
+    .map((voyage) => {
+      const { startDate, endDate, createdAt, id } = voyage.cruise;
+      return { voyage, key: `${startDate}${endDate}${createdAt}${id}` };
+    })
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ voyage }) => voyage);
+}
+
+/** Grouping by day spares sorting thousands of calls, and keeps each day in route order. */
+function callsByDate(voyages: readonly Voyage[]): PortCall[] {
+  const byDay = new Map<Day, PortCall[]>();
+  for (const voyage of inSailingOrder(voyages)) {
+    for (const stop of voyage.stops) {
+      if (!stop.port || !isCall(stop)) continue;
+      const call = { voyage, stop, port: stop.port };
+      const sameDay = byDay.get(stop.dayDate);
+      if (sameDay) sameDay.push(call);
+      else byDay.set(stop.dayDate, [call]);
+    }
+  }
+  return [...byDay.keys()].sort().flatMap((day) => byDay.get(day)!);
+}
+
+/** Every visit, past or planned, the earliest first. Missed calls and unmatched ports make none. */
+export function visitsOf(voyages: readonly Voyage[], now: Instant): Visit[] {
+  const inPlay = daysInPlay(now);
+  const standingOf = (day: Day, { timezone }: Port): Standing => {
+    if (day < inPlay.first) return 'counted';
+    if (day > inPlay.last) return 'booked';
+    const today = dayAt(now, timezone);
+    return day < today ? 'counted' : day === today ? 'today' : 'booked';
+  };
+
+  const visits: Visit[] = [];
+  const latestAt = new Map<string, Visit>();
+  for (const call of callsByDate(voyages)) {
+    const { port, stop, voyage } = call;
+    const day = stop.dayDate;
+    const lastDay = stop.departure ? dayOf(stop.departure) : day;
+    const latest = latestAt.get(port.id);
+    if (latest && day <= latest.lastDay && latest.calls.every((other) => other.voyage !== voyage)) {
+      latest.calls.push(call);
+      if (lastDay > latest.lastDay) latest.lastDay = lastDay;
+    } else {
+      const visit = { port, day, lastDay, standing: standingOf(day, port), calls: [call] };
+      visits.push(visit);
+      latestAt.set(port.id, visit);
+    }
+  }
+  return visits;
+}

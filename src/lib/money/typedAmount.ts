@@ -1,21 +1,45 @@
-import { type Amount, decimalsOf, fitsCurrency, fromMinorUnits, toMinorUnits } from './amounts';
+import {
+  type Amount,
+  currencyCodes,
+  decimalsOf,
+  fitsCurrency,
+  fromMinorUnits,
+  toMinorUnits,
+} from './amounts';
 
 export type TypedAmount = { amount: Amount; fault?: never } | { amount?: never; fault: string };
 
 const MAX_WHOLE_DIGITS = 12;
+const MAX_TYPED_LENGTH = 60;
 const SYMBOL_CURRENCIES: readonly [RegExp, RegExp][] = [
-  [/^(€|euros?)$/i, /^EUR$/],
-  [/^£$/, /^(GBP|EGP|GIP|FKP|SHP)$/],
-  [/^¥$/, /^(JPY|CNY)$/],
-  [/^[a-z]{0,2}\$$/i, /^(..D|MXN|ARS|CLP|COP|UYU|DOP|BRL|CUP)$/],
-  [/^kr\.?$/i, /^(NOK|SEK|DKK|ISK)$/],
+  [/^(€|EUROS?)$/, /^EUR$/],
+  [/^(£|POUNDS?|PFUND)$/, /^(GBP|EGP|GIP|FKP|SHP)$/],
+  [/^(¥|YEN)$/, /^(JPY|CNY)$/],
+  [/^(\$|DOLLARS?)$/, /^((AU|BB|BM|BS|BZ|CA|FJ|HK|JM|KY|NA|NZ|SG|TT|TW|US|XC)D|MXN|ARS|CLP|COP|UYU|DOP)$/],
+  [/^R\$$/, /^BRL$/],
+  [/^KR\.?$/, /^(NOK|SEK|DKK|ISK)$/],
+  [/^S?FR\.?$/, /^CHF$/],
 ];
-const TYPED_AMOUNT = /^(-?)([^\d.,+-]*)([+-]?)([\d.,]*\d|\d[\d.,]*?)(?:[.,]-*)?([^\d.,-]+\.?)?(-?)$/;
+// A point after a letter ends an abbreviation: "kr. 120" is not 0.120.
+const MARK = String.raw`([A-Z]+\.|[^\d\s.,+-]*)`;
+const TYPED_AMOUNT = new RegExp(
+  String.raw`^([+-]?) ?${MARK} ?([+-]?) ?([\d.,]*\d)(?:[.,]-*)? ?${MARK} ?(-?)$`,
+);
 
 function namesCurrency(mark: string, currency: string): boolean {
+  const dollarPrefix = /^([A-Z]{1,3})\$$/.exec(mark)?.[1];
   return (
-    mark.toUpperCase() === currency ||
+    mark === currency ||
+    (dollarPrefix !== undefined && currency.startsWith(dollarPrefix)) ||
     SYMBOL_CURRENCIES.some(([symbol, currencies]) => symbol.test(mark) && currencies.test(currency))
+  );
+}
+
+function isCurrencyMark(mark: string): boolean {
+  return (
+    currencyCodes.includes(mark) ||
+    mark.endsWith('$') ||
+    SYMBOL_CURRENCIES.some(([symbol]) => symbol.test(mark))
   );
 }
 
@@ -47,23 +71,26 @@ function readDigits(digits: string, currency: string, decimalMark: string): Type
 export function readTypedAmount(typed: string, currency: string, decimalMark: string): TypedAmount {
   const text = typed
     .normalize('NFKC')
+    .toUpperCase()
     .replace(/[−–—]/g, '-')
-    .replace(/[\u200b-\u200f]|[\s'’](?=\d{3}(?!\d))|^\s+|\s+(?=\D|$)/g, '')
-    .replace(/([^\d.,])\s+/g, '$1')
+    .replace(/[\u200b-\u200f]/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)[ '’](?=\d{3}(?!\d))/g, '$1')
+    .trim()
     .replace(/^\((.*)\)$/, '-$1');
-  const match = text.length <= 40 ? TYPED_AMOUNT.exec(text) : null;
+  const match = text.length <= MAX_TYPED_LENGTH ? TYPED_AMOUNT.exec(text) : null;
   if (!match) return { fault: 'faults.amount' };
 
   const [, leadingSign, before, innerSign, digits = '', after, trailingSign] = match;
+  const signs = [leadingSign, innerSign, trailingSign].join('');
+  if (signs.length > 1) return { fault: 'faults.amount' };
   const foreign = [before, after].find((mark) => mark && !namesCurrency(mark, currency));
-  if (foreign)
-    return { fault: /^[A-Z]{3}$|[€£¥$]/.test(foreign) ? 'faults.amountCurrency' : 'faults.amount' };
+  if (foreign) return { fault: isCurrencyMark(foreign) ? 'faults.amountCurrency' : 'faults.amount' };
 
   const read = readDigits(digits, currency, decimalMark);
   if (read.amount === undefined) return read;
   if (!fitsCurrency(read.amount, currency)) return { fault: 'faults.amountDecimals' };
   if (Number(read.amount) >= 10 ** MAX_WHOLE_DIGITS) return { fault: 'faults.amountTooLarge' };
   const minor = toMinorUnits(read.amount, currency);
-  const isRefund = [leadingSign, innerSign, trailingSign].includes('-');
-  return { amount: fromMinorUnits(isRefund ? -minor : minor, currency) };
+  return { amount: fromMinorUnits(signs === '-' ? -minor : minor, currency) };
 }

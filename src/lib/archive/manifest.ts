@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { idField } from '../records/fields';
+import type { Contents } from './contents';
+
+export const MANIFEST_NAME = 'manifest.json';
+export const FORMAT_VERSION = 1;
+
+/** What a cruise calls its list of each record type. Parents stand before their children. */
+export const cruiseLists = {
+  stop: 'stops',
+  excursion: 'excursions',
+  entry: 'journal',
+  photo: 'photos',
+  expense: 'expenses',
+} as const;
+
+export type ChildType = keyof typeof cruiseLists;
+export const childTypes = Object.keys(cruiseLists) as ChildType[];
+
+/** One file of an export that came in several. */
+const partSchema = z.object({ exportId: idField, number: z.int().min(1).max(10_000), isLast: z.boolean() });
+
+/** All but the records, which `recordSchemas` describes. */
+export const headSchema = z.object({
+  kind: z.enum(['cruise', 'logbook']).default('logbook'),
+  part: partSchema.optional(),
+});
+
+export type ManifestHead = z.output<typeof headSchema>;
+
+export interface Manifest extends ManifestHead {
+  contents: Contents;
+  /** Where each photo's file should lie, by photo id. Only ever looked up in the ZIP's index. */
+  photoNames: Map<string, string>;
+}

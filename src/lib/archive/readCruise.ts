@@ -1,0 +1,126 @@
+import { photoPath } from '../records/photoPaths';
+import type { Port, RecordFields } from '../records/types';
+import { type Zone, isKnownZone } from '../time/zones';
+import { type AnyRecord, type Contents, contentsFrom, referencesOf } from './contents';
+import { type Place, type Written, fieldFault, listAt, shortened } from './fieldFaults';
+import { type ChildType, MANIFEST_NAME, childTypes, cruiseLists } from './manifest';
+import { readRecord } from './readRecord';
+import { asStamp, asWallTime, entryTimes, stopTimes } from './writtenTimes';
+
+/** What the cruises of one manifest share while it is read. */
+export interface Reading {
+  portById(id: string): Port | undefined;
+  usedIds: Set<string>;
+  photoNames: Map<string, string>;
+}
+
+type Stop = RecordFields<'stop'>;
+
+interface CruiseSoFar {
+  cruise: RecordFields<'cruise'>;
+  stops: Map<string, Stop>;
+  zoneOf(portId: unknown): Zone | undefined;
+}
+
+/** For an entry that names no zone and has no port: the port last reached, or else the first. */
+function shipZone({ stops, zoneOf }: CruiseSoFar, day: unknown): Zone {
+  const calls = [...stops.values()].filter(({ portId }) => zoneOf(portId));
+  const reached = calls.filter(({ dayDate }) => dayDate <= String(day)).pop() ?? calls[0];
+  return zoneOf(reached?.portId) ?? 'UTC';
+}
+
+/** The fields that a file may leave out or write more loosely than the logbook stores them. */
+function derivedFields(type: ChildType, written: Written, index: number, soFar: CruiseSoFar): Written {
+  const stop = soFar.stops.get(String(written.stopId ?? written.ownerId));
+  const portZone = soFar.zoneOf(stop?.portId);
+  switch (type) {
+    case 'stop':
+      return { order: written.order ?? index, ...stopTimes(written, soFar.zoneOf(written.portId)) };
+    case 'excursion':
+      return {
+        startTime: asWallTime(written.startTime, stop?.dayDate, portZone),
+        currency: written.currency || ((written.cost ?? '') === '' ? null : soFar.cruise.budgetCurrency),
+      };
+    case 'entry': {
+      const stated = written.timezone || portZone;
+      const times = entryTimes(
+        written,
+        typeof stated === 'string' && isKnownZone(stated) ? stated : undefined,
+      );
+      return { ...times, timezone: stated ?? shipZone(soFar, times.dayDate) };
+    }
+    case 'photo':
+      return {
+        order: written.order ?? index,
+        localUri: photoPath(String(written.id)),
+        takenAt: asWallTime(written.takenAt, stop?.dayDate, portZone),
+      };
+    case 'expense':
+      return {};
+  }
+}
+
+function checkStop(stop: Stop, place: Place, { cruise, zoneOf }: CruiseSoFar): void {
+  if (stop.dayDate < cruise.startDate || stop.dayDate > cruise.endDate) {
+    throw fieldFault(place, 'dayDate', stop.dayDate, 'outsideCruise');
+  }
+  if (stop.portId && !stop.label && !zoneOf(stop.portId)) {
+    throw fieldFault(place, 'portId', stop.portId, 'unknownPort');
+  }
+}
+
+function photoNameOf({ id, localUri }: Written): string {
+  if (typeof localUri !== 'string' || !localUri) return photoPath(String(id));
+  const path = localUri.replaceAll('\\', '/');
+  return /(?:^|\/)(photos\/.+)$/.exec(path)?.[1] ?? `photos/${path.split('/').pop()}`;
+}
+
+function claimId({ id }: AnyRecord, place: Place, { usedIds }: Reading): void {
+  if (usedIds.has(id)) throw fieldFault(place, 'id', id, 'repeatedId');
+  usedIds.add(id);
+}
+
+/** One cruise with its lists. Records with a `deletedAt` stay out, and their children go as on deletion. */
+export function readCruise(written: Written, at: Place, reading: Reading): Contents {
+  const name = typeof written.name === 'string' && written.name.trim();
+  const place = name ? { within: shortened(name), path: '' } : { ...at, within: MANIFEST_NAME };
+  const createdAt = asStamp(written.createdAt || written.startDate);
+  const cruise = readRecord('cruise', written, place, { createdAt, isSample: false });
+  claimId(cruise, place, reading);
+
+  const contents = contentsFrom((type) => (type === 'cruise' ? [cruise] : []));
+  const soFar: CruiseSoFar = {
+    cruise,
+    stops: new Map(),
+    zoneOf: (portId) => (portId ? reading.portById(String(portId))?.timezone : undefined),
+  };
+  const kept = new Set([`cruise ${cruise.id}`]);
+  const deleted = new Set<string>();
+
+  for (const type of childTypes) {
+    for (const [index, [child, childPlace]] of listAt(place, written, cruiseLists[type]).entries()) {
+      const orphaned = referencesOf(type, child).filter((to) => deleted.has(`${to.parent} ${to.parentId}`));
+      if (child.deletedAt || orphaned.some(({ onDelete }) => onDelete === 'delete')) {
+        deleted.add(`${type} ${String(child.id)}`);
+        continue;
+      }
+      const record = readRecord(type, child, childPlace, {
+        cruiseId: child.cruiseId || cruise.id,
+        ...derivedFields(type, child, index, soFar),
+        ...Object.fromEntries(orphaned.map(({ field }) => [field, null])),
+      });
+      claimId(record, childPlace, reading);
+      for (const { parent, parentId, field } of referencesOf(type, record)) {
+        if (!kept.has(`${parent} ${parentId}`)) throw fieldFault(childPlace, field, parentId, 'dangling');
+      }
+      if ('kind' in record) {
+        checkStop(record, childPlace, soFar);
+        soFar.stops.set(record.id, record);
+      }
+      if (type === 'photo') reading.photoNames.set(record.id, photoNameOf(child));
+      kept.add(`${type} ${record.id}`);
+      (contents[type] as AnyRecord[]).push(record);
+    }
+  }
+  return contents;
+}

@@ -39,6 +39,8 @@ export interface Tally extends Totals {
   visitedCountries: CountryTally[];
   /** Every year from the first cruise to the last, without gaps. */
   years: YearTally[];
+  /** Every visit, whether it counts yet or not. */
+  visits: Visit[];
   /** Shown apart, never counted. */
   today: Additions;
   booked: Additions;
@@ -101,6 +103,7 @@ export function tallyLogbook(voyages: readonly Voyage[], moment: Moment): Tally 
     visitedPorts,
     visitedCountries,
     years: yearsOf(sailed, nights),
+    visits,
     today,
     booked: additionsOf(visitsThatAre('booked'), [...visitedPorts, ...today.ports]),
   };

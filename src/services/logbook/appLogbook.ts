@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Fault } from '../../lib/fault';
 import { documents } from '../files/documents';
 import { type Logbook, createLogbook } from './logbook';
+import { claimDatabase } from './soleInstance';
 
 const DATABASE_NAME = 'logbook.db';
 
@@ -12,6 +13,7 @@ let opened: Logbook | undefined;
 
 export async function openAppLogbook(): Promise<Logbook> {
   try {
+    if (!connection) await claimDatabase();
     connection ??= await openDatabaseAsync(DATABASE_NAME);
     opened ??= await createLogbook({ db: connection, files: documents, clock: () => Date.now() });
     return opened;

@@ -48,3 +48,10 @@ export async function readVoyagesFrom(db: Database, day: Day): Promise<Voyage[]>
 export function readAllVoyages(db: Database): Promise<Voyage[]> {
   return readVoyagesFrom(db, '');
 }
+
+export async function readVoyageOfStop(db: Database, stopId: string): Promise<Voyage | null> {
+  const cruises = await selectRecords(db, 'cruise', 'WHERE id = (SELECT cruiseId FROM stops WHERE id = ?)', [
+    stopId,
+  ]);
+  return (await withStops(db, cruises))[0] ?? null;
+}

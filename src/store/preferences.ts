@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Stamp } from '../lib/records/types';
+
+interface Preferences {
+  syncEnabled: boolean;
+  defaultCalendarId: string | null;
+  lastExportAt: Stamp | null;
+}
+
+/** This device's settings. Change them with `usePreferences.setState`. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ syncEnabled: false, defaultCalendarId: null, lastExportAt: null }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

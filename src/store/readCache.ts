@@ -1,0 +1,39 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { RecordType } from '../lib/records/types';
+import type { Database } from '../services/db/database';
+import { appLogbook } from '../services/logbook/appLogbook';
+import type { Announcement } from '../services/logbook/change';
+
+/** Something that a screen shows. It is cached until a write touches a record type that it watches. */
+export interface Read<T> {
+  queryKey: readonly [id: number, watches: readonly RecordType[], ...args: unknown[]];
+  queryFn: () => Promise<T>;
+}
+
+export const readCache = new QueryClient({
+  defaultOptions: {
+    // The data is local: it is never stale by age, and never waits for a network.
+    queries: { staleTime: Infinity, networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+  },
+});
+
+let nextReadId = 0;
+
+/** `load` must not give `undefined`, which stands for "still loading". Its arguments are plain JSON. */
+export function defineRead<Args extends unknown[], T>(
+  watches: readonly RecordType[],
+  load: (db: Database, ...args: Args) => Promise<T>,
+): (...args: Args) => Read<T> {
+  const id = nextReadId++;
+  return (...args) => ({
+    queryKey: [id, watches, ...args],
+    queryFn: () => appLogbook().read((db) => load(db, ...args)),
+  });
+}
+
+export function refreshReads({ types }: Announcement): void {
+  void readCache.invalidateQueries({
+    predicate: ({ queryKey }) => (queryKey[1] as RecordType[]).some((type) => types.has(type)),
+  });
+}

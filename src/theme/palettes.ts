@@ -1,0 +1,44 @@
+export type Scheme = 'light' | 'dark';
+
+const light = {
+  background: '#f5f7fb',
+  surface: '#ffffff',
+  border: '#d9e2ec',
+  /** The outline of a control, which needs more contrast than that of a card. */
+  outline: '#7a90a8',
+  text: '#102a43',
+  muted: '#486581',
+  primary: '#0073ad',
+  onPrimary: '#ffffff',
+  /** The present moment, stars and the chosen mood. */
+  now: '#9a5b00',
+  danger: '#ba1b1b',
+  chartSea: '#e3eef7',
+  chartLand: '#cbd6e2',
+  chartVisited: '#8fc1e3',
+  scrim: '#0b162299',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  background: '#0b1622',
+  surface: '#152536',
+  border: '#2d3f52',
+  outline: '#62788f',
+  text: '#f0f4f8',
+  muted: '#bcccdc',
+  primary: '#4dabf7',
+  onPrimary: '#0b1622',
+  now: '#ffc15e',
+  danger: '#ff6b6b',
+  chartSea: '#0e1d2d',
+  chartLand: '#26394d',
+  chartVisited: '#2f6d9e',
+  scrim: '#000000a6',
+};
+
+export const palettes: Record<Scheme, Palette> = { light, dark };
+
+/** The colours that text and icons may take. */
+export type Tone = 'text' | 'muted' | 'primary' | 'onPrimary' | 'now' | 'danger';

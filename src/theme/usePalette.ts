@@ -1,0 +1,20 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Palette, type Scheme, palettes } from './palettes';
+
+export function useScheme(): Scheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function usePalette(): Palette {
+  return palettes[useScheme()];
+}
+
+/** Makes a hook that gives the styles for the system's scheme. Each scheme's are built once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (palette: Palette) => T): () => T {
+  const built: Partial<Record<Scheme, T>> = {};
+  const stylesFor = (scheme: Scheme): T => (built[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+  return function useStyles() {
+    return stylesFor(useScheme());
+  };
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gap } from '../theme/metrics';
+import { themedStyles } from '../theme/usePalette';
+import { Notice } from './Notice';
+import { useToast } from './toasts';
+
+const SHOWN_MS = 3000;
+const FAILURE_SHOWN_MS = 9000;
+const BELOW_TITLE_BAR = 60;
+
+/** At the top, where no keyboard hides it. It takes no taps, so it is never in the way. */
+export function ToastLayer(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => useToast.setState({ toast: null }),
+      toast.failed ? FAILURE_SHOWN_MS : SHOWN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.layer, { top: top + BELOW_TITLE_BAR }]}>
+      {toast && (
+        <View style={styles.toast}>
+          <Notice tone={toast.failed ? 'danger' : 'muted'} message={toast.message} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  layer: { position: 'absolute', left: gap.l, right: gap.l, alignItems: 'center', pointerEvents: 'none' },
+  toast: { width: '100%', maxWidth: 480, borderRadius: 16, boxShadow: `0 6px 24px ${palette.scrim}` },
+}));

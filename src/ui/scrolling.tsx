@@ -1,0 +1,54 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+
+import { gap } from '../theme/metrics';
+
+const keyboardProps = {
+  keyboardShouldPersistTaps: 'handled',
+  automaticallyAdjustKeyboardInsets: true,
+} as const;
+
+/** A page's content where it is short: padded, with even gaps. */
+export function Scroller({
+  contentContainerStyle,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView
+      {...keyboardProps}
+      contentContainerStyle={[styles.content, styles.gaps, contentContainerStyle]}
+      {...rest}
+    />
+  );
+}
+
+export function RowGap(): ReactElement {
+  return <View style={styles.rowGap} />;
+}
+
+/** A page's content where it can be long. Only what is in view is drawn, and rows are reused. */
+export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
+  return (
+    <FlashList
+      {...keyboardProps}
+      ItemSeparatorComponent={RowGap}
+      contentContainerStyle={styles.content}
+      // Otherwise a row added at the top stays out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}
+
+/** Holds a page's main action below its list, so that it covers nothing. */
+export function PageFoot({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.foot}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: gap.l, paddingTop: gap.xs, paddingBottom: gap.xl },
+  gaps: { gap: gap.m },
+  rowGap: { height: gap.s },
+  foot: { paddingHorizontal: gap.l, paddingVertical: gap.s, gap: gap.s },
+});

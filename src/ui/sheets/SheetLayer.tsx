@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '../../store/device';
+import { corner, gap } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout';
+import { Overlay } from '../platform/Overlay';
+import { type OpenSheet, useSheetStack } from './sheetStack';
+
+function Sheet({ title, tall, content, dismiss }: OpenSheet): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  const [rise] = useState(() => new Animated.Value(gap.xxl));
+  useEffect(() => {
+    Animated.timing(rise, { toValue: 0, duration: 120, useNativeDriver: true }).start();
+  }, [rise]);
+
+  return (
+    <Overlay label={title} onDismiss={dismiss}>
+      <View style={[styles.scrim, { paddingTop: top + gap.xxl }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+        <Animated.View
+          style={[
+            styles.sheet,
+            tall && styles.fill,
+            { paddingBottom: bottom, transform: [{ translateY: rise }] },
+          ]}
+        >
+          <Row style={styles.bar}>
+            <AppText kind="title" role="heading" aria-level={2} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={dismiss} />
+          </Row>
+          {tall ? (
+            content
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {content}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+/** Draws the open sheets over the app, which screen readers skip meanwhile. */
+export function SheetLayer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const sheets = useSheetStack((state) => state.sheets);
+  return (
+    <>
+      <View style={styles.fill} importantForAccessibility={sheets.length ? 'no-hide-descendants' : 'auto'}>
+        {children}
+      </View>
+      {sheets.map((sheet) => (
+        <Sheet key={sheet.id} {...sheet} />
+      ))}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: corner.l,
+    borderTopRightRadius: corner.l,
+    backgroundColor: palette.background,
+  },
+  bar: { paddingLeft: gap.l, paddingRight: gap.xs, paddingVertical: gap.s },
+  content: { paddingHorizontal: gap.l, paddingBottom: gap.l, gap: gap.m },
+}));

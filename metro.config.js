@@ -5,4 +5,9 @@ const config = getDefaultConfig(__dirname);
 // The browser build of expo-sqlite ships SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// A module is evaluated when it is first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -1,0 +1,22 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { CrashGuard } from './src/shell/CrashGuard';
+import { StartupGate } from './src/shell/StartupGate';
+import { ToastLayer } from './src/ui/ToastLayer';
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <CrashGuard>
+        <StartupGate>
+          <AppNavigation />
+        </StartupGate>
+      </CrashGuard>
+      <ToastLayer />
+    </SafeAreaProvider>
+  );
+}

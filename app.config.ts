@@ -1,0 +1,70 @@
+// Lets this file import the TypeScript plugins.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { withCloudSync } from './plugins/withCloudSync';
+import { withCruiseFiles } from './plugins/withCruiseFiles';
+import { withMaps } from './plugins/withMaps';
+import { withWidgets } from './plugins/withWidgets';
+import permissionTexts from './src/i18n/native/en.json';
+import { palettes } from './src/theme/palettes';
+
+const appId = process.env.APP_ID ?? 'com.example.cruisejournal';
+
+const app: ExpoConfig = {
+  name: 'Cruise Journal',
+  slug: 'cruise-journal',
+  scheme: 'cruisejournal',
+  version,
+  icon: './assets/icon/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: { en: './src/i18n/native/en.json', de: './src/i18n/native/de.json' },
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    // Auto Backup would upload the journal with sync off, and restore it without its photos.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon/foreground.png',
+      monochromeImage: './assets/icon/foreground.png',
+      backgroundColor: palettes.dark.background,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { favicon: './assets/icon/favicon.png', output: 'single' },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon/foreground.png', imageWidth: 240, backgroundColor: palettes.dark.background },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.ios.NSCameraUsageDescription,
+        photosPermission: permissionTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: permissionTexts.ios.NSCalendarsFullAccessUsageDescription,
+        remindersPermission: false,
+      },
+    ],
+  ],
+};
+
+export default [withWidgets, withMaps, withCruiseFiles, withCloudSync].reduce(
+  (config, extend) => extend(config),
+  app,
+);

@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Cruise Journal</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+    <script>
+      const language = navigator.languages.find((tag) => /^(en|de)\b/.test(tag));
+      if (language) document.documentElement.lang = language;
+    </script>
+  </head>
+  <body>
+    <noscript>Cruise Journal needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

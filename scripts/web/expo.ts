@@ -1,0 +1,10 @@
+import { execFileSync } from 'node:child_process';
+
+/** Runs Expo's command line with no network and no telemetry. */
+export function runExpo(args: string[], cwd = process.cwd()): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function Thumbnail(_: { localUri: string; size: number }): ReactNode {
+  return null;
+}

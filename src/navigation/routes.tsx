@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AtlasScreen } from '../screens/AtlasScreen';
+import { BookingImportScreen } from '../screens/BookingImportScreen';
+import { CreditsScreen } from '../screens/CreditsScreen';
+import { CruiseScreen } from '../screens/CruiseScreen';
+import { CruiseEditorScreen } from '../screens/CruiseEditorScreen';
+import { EntryScreen } from '../screens/EntryScreen';
+import { EntryEditorScreen } from '../screens/EntryEditorScreen';
+import { ExcursionEditorScreen } from '../screens/ExcursionEditorScreen';
+import { ExpenseEditorScreen } from '../screens/ExpenseEditorScreen';
+import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
+import { ItineraryScreen } from '../screens/ItineraryScreen';
+import { LogbookScreen } from '../screens/LogbookScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { PortScreen } from '../screens/PortScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShareCruiseScreen } from '../screens/ShareCruiseScreen';
+import { StopScreen } from '../screens/StopScreen';
+import { StopEditorScreen } from '../screens/StopEditorScreen';
+import { WidgetsScreen } from '../screens/WidgetsScreen';
+import { SheetLayer } from '../ui/sheets/SheetLayer';
+import { useWindowShape } from '../ui/useWindowShape';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Logbook: { screen: LogbookScreen, linking: '' },
+    Atlas: { screen: AtlasScreen, linking: 'atlas' },
+    Insights: { screen: InsightsScreen, linking: 'insights' },
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+  },
+}).with(function AdaptiveTabs({ Navigator }) {
+  const { wide } = useWindowShape();
+  return <Navigator screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }} />;
+});
+
+// Not native modals, which would cover the sheets.
+const editor = { animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false } as const;
+
+/** Each screen declares its own parameters. They are strings, so that every screen has a link. */
+export const AppStack = createNativeStackNavigator({
+  layout: ({ children }) => <SheetLayer>{children}</SheetLayer>,
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs,
+    Cruise: { screen: CruiseScreen, linking: 'cruises/:cruiseId' },
+    CruiseEditor: { screen: CruiseEditorScreen, linking: 'edit/cruise', options: editor },
+    Itinerary: { screen: ItineraryScreen, linking: 'edit/itinerary', options: editor },
+    Stop: { screen: StopScreen, linking: 'stops/:stopId' },
+    StopEditor: { screen: StopEditorScreen, linking: 'edit/stop', options: editor },
+    ExcursionEditor: { screen: ExcursionEditorScreen, linking: 'edit/excursion', options: editor },
+    Entry: { screen: EntryScreen, linking: 'entries/:entryId' },
+    EntryEditor: { screen: EntryEditorScreen, linking: 'edit/entry', options: editor },
+    PhotoViewer: { screen: PhotoViewerScreen, linking: 'photos/:ownerId', options: { animation: 'fade' } },
+    ExpenseEditor: { screen: ExpenseEditorScreen, linking: 'edit/expense', options: editor },
+    Port: { screen: PortScreen, linking: 'ports/:portId' },
+    Search: { screen: SearchScreen, linking: 'search' },
+    BookingImport: { screen: BookingImportScreen, linking: 'booking' },
+    ShareCruise: { screen: ShareCruiseScreen, linking: 'share/:cruiseId' },
+    ImportPreview: { screen: ImportPreviewScreen, linking: 'import' },
+    Widgets: { screen: WidgetsScreen, linking: 'widgets' },
+    Credits: { screen: CreditsScreen, linking: 'credits' },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof AppStack> {}
+  }
+}

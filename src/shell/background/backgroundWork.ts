@@ -1,0 +1,18 @@
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { refreshReads } from '../../store/readCache';
+import { startClock } from './clock';
+import { startIncomingFiles } from './incomingFiles';
+import { startSync } from './sync';
+import { startWidgets } from './widgets';
+
+/** Starts all that runs beside the screens, and gives the function that stops it. */
+export function startBackgroundWork(): () => void {
+  const stops = [
+    appLogbook().subscribe(refreshReads),
+    startClock(),
+    startIncomingFiles(),
+    startWidgets(),
+    startSync(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,3 @@
+export function startIncomingFiles(): () => void {
+  return () => undefined;
+}

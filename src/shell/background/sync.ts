@@ -1,0 +1,3 @@
+export function startSync(): () => void {
+  return () => undefined;
+}

@@ -44,7 +44,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['__tests__/**', 'e2e/**'],
+    ignores: ['__tests__/**', 'e2e/**', 'bench/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

@@ -10,6 +10,7 @@ const untranspiled = [
   'make-plural',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`, 'moment-timezone'];
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dist/'];
 
 /** Screens and phone-only services, under the platform's own preset. */
 const phone = (platform) => ({
@@ -19,20 +20,32 @@ const phone = (platform) => ({
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
+  modulePathIgnorePatterns,
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.ts'],
 });
+
+const node = {
+  testEnvironment: 'node',
+  transform: { '\\.(ts|tsx|js|mjs)$': 'babel-jest' },
+  transformIgnorePatterns,
+  modulePathIgnorePatterns,
+};
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...node,
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      testPathIgnorePatterns: ['/__tests__/phone/'],
-      transform: { '\\.(ts|tsx|js|mjs)$': 'babel-jest' },
-      transformIgnorePatterns,
+      testPathIgnorePatterns: ['/__tests__/(phone|native)/'],
       setupFiles: ['<rootDir>/__tests__/support/propertySeed.ts'],
+    },
+    {
+      ...node,
+      displayName: 'native',
+      testMatch: ['<rootDir>/__tests__/native/*.test.ts'],
+      globalSetup: '<rootDir>/__tests__/native/prebuild.ts',
     },
     phone('ios'),
     phone('android'),

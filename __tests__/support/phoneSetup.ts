@@ -1,1 +1,46 @@
-export {};
+// Stand-ins for the native modules that every screen needs. A test mocks those of its own feature.
+
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => jest.requireActual('./sqlite').openSqlite(),
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (_algorithm: string, bytes: Uint8Array) =>
+      Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
+  };
+});
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [
+    {
+      languageTag: 'en-GB',
+      languageCode: 'en',
+      regionCode: 'GB',
+      currencyCode: 'EUR',
+      decimalSeparator: '.',
+      digitGroupingSeparator: ',',
+    },
+  ]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin', uses24hourClock: true }]),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(80),
+  };
+});

@@ -1,0 +1,25 @@
+import { cpSync, existsSync, rmSync, symlinkSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { runExpo } from '../../scripts/web/expo';
+import { PREBUILT } from './prebuilt';
+
+const COPIED = [
+  'app.config.ts',
+  'package.json',
+  'tsconfig.json',
+  'assets',
+  'plugins',
+  'targets',
+  'modules',
+  'src',
+];
+
+/** Generates both native projects in a scratch folder, once for all the tests here. */
+export default function prebuild() {
+  rmSync(PREBUILT, { recursive: true, force: true });
+  for (const path of COPIED.filter(existsSync)) cpSync(path, join(PREBUILT, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(PREBUILT, 'node_modules'), 'junction');
+  process.env.APPLE_TEAM_ID ??= 'TEAMID0000';
+  runExpo(['prebuild', '--no-install'], PREBUILT);
+}

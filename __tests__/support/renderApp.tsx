@@ -1,0 +1,44 @@
+import { act, configure, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../App';
+import { type RecordInputs, recordTypes } from '../../src/lib/records/types';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { appLogbook, openAppLogbook } from '../../src/services/logbook/appLogbook';
+import { refreshDevice } from '../../src/store/device';
+import { dropDraft, useDrafts } from '../../src/store/drafts';
+import { readCache } from '../../src/store/readCache';
+import { useSheetStack } from '../../src/ui/sheets/sheetStack';
+import { allRecords } from './testLogbook';
+
+configure({ asyncUtilTimeout: 20_000 });
+// A cached read's timer would keep the test process alive.
+readCache.setDefaultOptions({ queries: { ...readCache.getDefaultOptions().queries, gcTime: Infinity } });
+
+interface Start {
+  now?: string;
+  logbook?: RecordInputs;
+  /** A route's name and parameters. */
+  at?: [string, object?];
+}
+
+/** Renders the whole app as a phone would, on real SQLite, from the given records alone. */
+export async function renderApp({ now = '2027-05-05T10:00:00+02:00', logbook = {}, at }: Start = {}) {
+  const offset = Date.parse(now) - new Date().getTime();
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offset);
+  refreshDevice();
+
+  const before = await allRecords(await openAppLogbook());
+  await appLogbook().write({
+    remove: Object.fromEntries(recordTypes.map((type) => [type, before[type].map(({ id }) => id)])),
+  });
+  await appLogbook().write({ put: logbook });
+  for (const key of useDrafts.getState().drafts.keys()) await dropDraft(key);
+  useSheetStack.setState({ sheets: [] });
+  readCache.clear();
+
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Atlas' });
+  if (at) await act(async () => (navigationRef.navigate as any)(...at));
+}
+
+export const storedRecords = () => allRecords(appLogbook());

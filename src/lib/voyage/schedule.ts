@@ -21,6 +21,8 @@ export interface Schedule {
   phoneZone: Zone;
   /** In route order, without sea days and missed ports. */
   calls: readonly Call[];
+  /** The last port's zone, or the phone's where there are no ports. */
+  lastZone: Zone;
   begins: Instant;
   over: Instant;
 }
@@ -42,6 +44,13 @@ function statedCalls({ stops }: Voyage, phoneZone: Zone): Call[] {
   });
 }
 
+/** Where the route order contradicts the stated arrivals, the arrivals are right. Untimed calls stay put. */
+function inArrivalOrder(calls: readonly Call[]): Call[] {
+  const timed = calls.filter(({ arrival }) => arrival !== null).sort((a, b) => a.begins - b.begins);
+  let taken = 0;
+  return calls.map((call) => (call.arrival === null ? call : timed[taken++]!));
+}
+
 /** Stated arrivals bound their neighbours: earlier calls end by them, untimed later ones wait for them. */
 function keepRouteOrder(calls: Call[]): void {
   let earlierArrival = -Infinity;
@@ -58,14 +67,15 @@ function keepRouteOrder(calls: Call[]): void {
 
 export function scheduleOf(voyage: Voyage, phoneZone: Zone): Schedule {
   const { startDate, endDate } = voyage.cruise;
-  const calls = statedCalls(voyage, phoneZone);
+  const calls = inArrivalOrder(statedCalls(voyage, phoneZone));
   keepRouteOrder(calls);
 
   const last = calls.at(-1);
   const begins = Math.min(dayBegins(startDate, phoneZone), calls[0]?.begins ?? Infinity);
-  const over = dayOver(endDate, last?.zone ?? phoneZone);
+  const lastZone = last?.zone ?? phoneZone;
+  const over = dayOver(endDate, lastZone);
   if (last && dayOf(last.stop.departure ?? last.stop.dayDate) >= endDate) last.over = over;
-  return { voyage, phoneZone, calls, begins, over };
+  return { voyage, phoneZone, calls, lastZone, begins, over };
 }
 
 /** The whole stay, or null unless both times are known. */

@@ -19,8 +19,17 @@ export interface Whereabouts {
   dayOfCruise: number;
 }
 
-export function phaseAt({ begins, over }: Schedule, now: Instant): CruisePhase {
-  return now >= over ? 'completed' : now < begins ? 'upcoming' : 'underWay';
+// `today` below is the phone's date. It follows from the schedule's zone unless it is given, as the
+// widget feed does for the dates that the phone could show after a flight.
+
+export function phaseAt(
+  { voyage: { cruise }, calls, over, phoneZone }: Schedule,
+  now: Instant,
+  today: Day = dayAt(now, phoneZone),
+): CruisePhase {
+  const [first] = calls;
+  if (first ? now >= over : today > cruise.endDate) return 'completed';
+  return today >= cruise.startDate || (first && now >= first.begins) ? 'underWay' : 'upcoming';
 }
 
 /** As `phaseAt`, but cruises far from today need no zone data. */
@@ -37,65 +46,64 @@ export function daysToGo(startDate: Day, { now, phoneZone }: Moment): number {
 }
 
 /** The later stated arrival wins; with none stated, the earlier in the route. */
-function callAt(calls: readonly Call[], now: Instant): Call | null {
-  let found: Call | null = null;
-  for (const call of calls) {
-    if (now < call.begins || now >= call.over) continue;
-    if (!found || (call.arrival ?? -Infinity) > (found.arrival ?? -Infinity)) found = call;
+function locate(calls: readonly Call[], now: Instant): { here: Call | null; reachedIndex: number } {
+  let here: Call | null = null;
+  let reachedIndex = -1;
+  for (let index = 0; index < calls.length; index++) {
+    const call = calls[index]!;
+    if (now < call.begins) continue;
+    if (now < call.over && (!here || call.arrival !== null)) here = call;
+    if (!here || here === call) reachedIndex = index;
   }
-  return found;
+  return { here, reachedIndex };
 }
 
-/** The ship has sailed once its first port's departure, or a later port's stated arrival, has come. */
-function hasSailed(calls: readonly Call[], home: Call | null, now: Instant): boolean {
-  if (home && home.departure !== null && now >= home.departure) return true;
-  return calls.some((call) => call !== home && call.arrival !== null && now >= call.arrival);
+function callAfter(calls: readonly Call[], reachedIndex: number, now: Instant): Call | null {
+  for (let index = reachedIndex + 1; index < calls.length; index++) {
+    if (calls[index]!.over > now) return calls[index]!;
+  }
+  return null;
 }
 
 /** For a cruise under way at `now`. */
-export function whereaboutsAt({ voyage, calls, phoneZone }: Schedule, now: Instant): Whereabouts {
+export function whereaboutsAt({ voyage, calls, phoneZone }: Schedule, now: Instant, today?: Day): Whereabouts {
   const { startDate, endDate } = voyage.cruise;
-  const here = callAt(calls, now);
-  const reachedIndex = here ? calls.indexOf(here) : calls.findLastIndex((call) => call.begins <= now);
+  const { here, reachedIndex } = locate(calls, now);
   const reached = calls[reachedIndex];
-  const after = (index: number): Call | null =>
-    calls.find((call, position) => position > index && Math.max(call.begins, call.over) > now) ?? null;
-  const next = after(reachedIndex);
+  const next = callAfter(calls, reachedIndex, now);
 
   const zone = reached?.zone ?? phoneZone;
-  const latest = clampDay(next?.stop.dayDate ?? endDate, reached?.stop.dayDate ?? startDate, endDate);
-  const date = clampDay(dayAt(now, zone), startDate, latest);
-  const day = { date, zone, dayOfCruise: daysBetween(startDate, date) + 1 };
+  // East over the date line the next port's day can be yesterday, which begins only once the ship has left.
+  const latest = clampDay(next?.stop.dayDate ?? endDate, here?.stop.dayDate ?? startDate, endDate);
+  const date = clampDay(reached || !today ? dayAt(now, zone) : today, startDate, latest);
+  const dayOfCruise = daysBetween(startDate, date) + 1;
 
   const home = calls[0]?.stop.dayDate === startDate ? calls[0] : null;
+  const hasSailed = home ? now >= home.over || now > (home.departure ?? now) : reached !== undefined;
   const inTimedStay = here !== null && here.arrival !== null && here.departure !== null;
-  if (date === startDate && !inTimedStay && !hasSailed(calls, home, now)) {
-    return { state: 'boarding', call: home, next: home ? after(0) : next, ...day };
+  if (date === startDate && !hasSailed && !inTimedStay) {
+    return { state: 'boarding', call: home, next: home ? callAfter(calls, 0, now) : next, date, zone, dayOfCruise };
   }
-  // At the very instant of sailing, a first port without an arrival is already behind.
-  const left = here === home && here !== null && !inTimedStay && here.over === now + 1 && date === startDate;
-  return here && !left
-    ? { state: 'port', call: here, next, ...day }
-    : { state: 'sea', call: null, next, ...day };
+  return { state: here ? 'port' : 'sea', call: here, next, date, zone, dayOfCruise };
 }
 
 /** On a turnaround day the arriving cruise holds until noon in its last port, or its arrival if later. */
-export function handoverOf({ voyage, calls, phoneZone }: Schedule): Instant {
-  const last = calls.at(-1);
-  const noon = instantOf(wallTime(voyage.cruise.endDate, '12:00'), last?.zone ?? phoneZone);
-  return Math.max(noon, last?.arrival ?? noon);
+export function handoverOf({ voyage, calls, lastZone }: Schedule): Instant {
+  const noon = instantOf(wallTime(voyage.cruise.endDate, '12:00'), lastZone);
+  return Math.max(noon, calls.at(-1)?.arrival ?? noon);
 }
 
-function laterStartFirst({ voyage: a }: Schedule, { voyage: b }: Schedule): number {
-  const key = ({ cruise }: Voyage): string => `${cruise.startDate}${cruise.createdAt}${cruise.id}`;
-  return key(a) < key(b) ? 1 : -1;
+/** Ties are settled the same way on every device. */
+export function earlierStartFirst(a: Voyage, b: Voyage): number {
+  const key = ({ cruise }: Voyage): string => cruise.startDate + cruise.endDate + cruise.createdAt + cruise.id;
+  return key(a) < key(b) ? -1 : 1;
 }
 
 /** The cruise that the user is on. Where several are under way, the later start wins. */
-export function scheduleAboard(schedules: readonly Schedule[], now: Instant): Schedule | null {
+export function scheduleAboard(schedules: readonly Schedule[], now: Instant, today?: Day): Schedule | null {
   const [latest, ...others] = schedules
-    .filter((schedule) => phaseAt(schedule, now) === 'underWay')
-    .sort(laterStartFirst);
+    .filter((schedule) => phaseAt(schedule, now, today) === 'underWay')
+    .sort((a, b) => earlierStartFirst(b.voyage, a.voyage));
   if (!latest) return null;
   const arriving = others.find(
     (other) => other.voyage.cruise.endDate === latest.voyage.cruise.startDate && now < handoverOf(other),

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+// What a widget shows, in finished words. targets/widget/Feed.swift declares the same fields.
+
+/** The middle of the dial. Without a value it shows an anchor. */
+export const dialSchema = z.object({
+  value: z.string(),
+  unit: z.string(),
+  /** For the round size. */
+  shortUnit: z.string(),
+  spoken: z.string(),
+});
+
+export const readoutSchema = z.object({ label: z.string(), value: z.string() });
+
+/** A line of the large size's list. */
+export const rowSchema = z.object({
+  date: z.string(),
+  name: z.string(),
+  times: z.string(),
+  isPort: z.boolean(),
+  mark: z.enum(['past', 'now', 'ahead']),
+});
+
+/** Everything around the dial. */
+export const panelSchema = z.object({
+  state: z.enum(['countdown', 'port', 'sea', 'none']),
+  port: z.string().nullable(),
+  next: z.string().nullable(),
+  /** The date aboard, in the dial's opening, so that a stale picture gives itself away. */
+  date: z.string(),
+  eyebrow: z.string(),
+  title: z.string(),
+  detail: z.string(),
+  /** The small size's second line. */
+  caption: z.string(),
+  readouts: z.array(readoutSchema),
+  /** Stands in for an empty list on the large size. */
+  hint: z.string(),
+  spoken: z.string(),
+  link: z.string(),
+});
+
+export const faceSchema = z.object({
+  dial: dialSchema,
+  panel: panelSchema,
+  rows: z.array(rowSchema),
+  /** How much of the arc is filled, from 0 to 1. */
+  progress: z.number().min(0).max(1),
+});
+
+export type Dial = z.infer<typeof dialSchema>;
+export type Readout = z.infer<typeof readoutSchema>;
+export type Row = z.infer<typeof rowSchema>;
+export type Panel = z.infer<typeof panelSchema>;
+export type Face = z.infer<typeof faceSchema>;
+
+export const LIST_ROWS = 5;
+
+export function spokenLabel({ dial, panel }: Pick<Face, 'dial' | 'panel'>): string {
+  return dial.spoken ? `${dial.spoken}. ${panel.spoken}` : panel.spoken;
+}

@@ -1,0 +1,73 @@
+import { type Day } from '../time/days';
+import { type Instant, type Moment, dayAt, dayBegins } from '../time/zones';
+import { type Dial, type Face, type Panel, type Row, faceSchema } from './face';
+
+/** A widget that meets another version draws the empty state until the app has written a new feed. */
+export const FEED_VERSION = 1;
+
+/**
+ * A frame has begun once `at` has come and the phone's calendar has reached `day`. The last one in the
+ * feed that has begun is shown. So one feed serves whichever zone the phone is in.
+ */
+export interface Frame {
+  at: Instant;
+  day: Day | null;
+  /** Places in the feed's lists, which hold each repeated part once. */
+  dial: number;
+  page: number;
+  progress: number;
+}
+
+export interface Page {
+  panel: Panel;
+  rows: number[];
+}
+
+export interface Feed {
+  version: number;
+  frames: Frame[];
+  dials: Dial[];
+  pages: Page[];
+  rows: Row[];
+}
+
+function shownIndex({ frames }: Feed, { now, phoneZone }: Moment): number {
+  const today = dayAt(now, phoneZone);
+  // The first frame also stands for a clock that was set back.
+  return Math.max(
+    0,
+    frames.findLastIndex(({ at, day }) => at <= now && (day === null || day <= today)),
+  );
+}
+
+export function faceAt(feed: Feed, moment: Moment): Face {
+  const { dial, page, progress } = feed.frames[shownIndex(feed, moment)]!;
+  const { panel, rows } = feed.pages[page]!;
+  return { dial: feed.dials[dial]!, panel, rows: rows.map((row) => feed.rows[row]!), progress };
+}
+
+/** When the next frame begins, or null once the feed has reached its last. */
+export function nextFrameStart(feed: Feed, moment: Moment): Instant | null {
+  let earliest = Infinity;
+  for (const { at, day } of feed.frames.slice(shownIndex(feed, moment) + 1)) {
+    if (at >= earliest) break;
+    earliest = Math.min(earliest, day === null ? at : Math.max(at, dayBegins(day, moment.phoneZone)));
+  }
+  return earliest === Infinity ? null : earliest;
+}
+
+export interface Showing {
+  face: Face;
+  until: Instant | null;
+}
+
+/** What a stored feed shows, or null if it is missing, damaged or of another version. */
+export function showingFrom(stored: string | null, moment: Moment): Showing | null {
+  try {
+    const feed = JSON.parse(stored ?? '') as Feed;
+    if (feed.version !== FEED_VERSION) return null;
+    return { face: faceSchema.parse(faceAt(feed, moment)), until: nextFrameStart(feed, moment) };
+  } catch {
+    return null;
+  }
+}

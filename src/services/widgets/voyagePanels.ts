@@ -1,0 +1,131 @@
+import { memoize } from 'es-toolkit/function';
+
+import type { MessageKey } from '../../i18n/translate';
+import { type Day, type WallTime, dayOf, daysBetween } from '../../lib/time/days';
+import type { Call, Schedule } from '../../lib/voyage/schedule';
+import { nightsOf } from '../../lib/voyage/voyage';
+import type { Whereabouts } from '../../lib/voyage/whereabouts';
+import type { Panel, Readout } from '../../lib/widgets/face';
+import { APP_LINK, completePanel } from './panel';
+import type { Phrases } from './phrases';
+
+const WEEK = 7;
+
+export interface VoyagePanels {
+  countdown(): Panel;
+  aboard(whereabouts: Whereabouts): Panel;
+}
+
+/** Words one cruise's panels. Every time is the port's own, as typed. */
+export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): VoyagePanels {
+  const { t, word, date: dateIn, clock, stopName, countryName } = phrases;
+  const { cruise, stops } = voyage;
+  const link = `${APP_LINK}cruises/${cruise.id}`;
+  const days = nightsOf(cruise) + 1;
+  const dayOfDays = memoize((day: number) => t('widgets.dayOf', { day, days }));
+  const seaLabels = new Map(stops.filter(({ kind }) => kind === 'sea').map(({ dayDate, label }) => [dayDate, label]));
+
+  const readout = (label: MessageKey, value: string): Readout => ({ label: word(label), value });
+  const nameOf = (call: Call | null): string | null => call && stopName(call.stop);
+  const nextCaption = (next: Call | null): string => (next ? `${word('widgets.next')}: ${nameOf(next)}` : '');
+  const fullDate = (day: Day): string => dateIn(day, 'weekdayDayMonth');
+  // The weekday is the first word of the full date, and formatting it anew would take longer.
+  const weekday = (day: Day): string => fullDate(day).split(/[ ,]/, 1)[0]!;
+  const ends = (): Readout => readout('widgets.ends', fullDate(cruise.endDate));
+
+  const timeReadout = (label: MessageKey, time: WallTime, today: Day): Readout =>
+    readout(label, dayOf(time) === today ? clock(time) : `${weekday(dayOf(time))} ${clock(time)}`);
+
+  /** All aboard stands ahead of the departure. */
+  function leaving({ stop }: Call, label: MessageKey, today: Day): Readout[] {
+    const readouts = stop.allAboard ? [timeReadout('widgets.allAboard', stop.allAboard, today)] : [];
+    if (stop.departure) readouts.push(timeReadout(label, stop.departure, today));
+    return readouts;
+  }
+
+  function boarding({ call: home, next }: Whereabouts): Panel {
+    const times = home ? leaving(home, 'widgets.sails', cruise.startDate) : [];
+    const port = nameOf(home);
+    const from = port === null ? ends() : readout('widgets.from', port);
+    return completePanel({
+      state: 'countdown',
+      port,
+      next: nameOf(next),
+      date: fullDate(cruise.startDate),
+      eyebrow: word('widgets.sailingDay'),
+      title: cruise.name,
+      detail: times.length > 1 ? `${from.label} ${from.value}` : cruise.ship,
+      caption: home?.stop.departure ? `${times.at(-1)!.value} · ${port}` : (port ?? cruise.ship),
+      readouts: [...times, from].slice(0, 2),
+      link,
+    });
+  }
+
+  function inPort(call: Call, { next, date, dayOfCruise }: Whereabouts): Panel {
+    const { stop } = call;
+    const isLast = !next && date === cruise.endDate;
+    const readouts = leaving(call, stop.arrival ? 'widgets.departs' : 'widgets.sails', date);
+    if (stop.arrival && !stop.departure) readouts.unshift(timeReadout('widgets.arrived', stop.arrival, date));
+    const country = stop.port ? countryName(stop.port.countryCode) : '';
+    const detail = next && readouts.length > 1 ? nextCaption(next) : country;
+    if (next) readouts.push(readout('widgets.next', nameOf(next)!));
+    else readouts.push(isLast ? readout('widgets.nights', String(days - 1)) : ends());
+    return completePanel({
+      state: 'port',
+      port: nameOf(call),
+      next: nameOf(next),
+      date: fullDate(date),
+      eyebrow: `${word(isLast ? 'widgets.lastPort' : 'widgets.inPort')} · ${dayOfDays(dayOfCruise)}`,
+      title: stopName(stop),
+      detail,
+      caption: nextCaption(next) || `${readouts[0]!.label} ${readouts[0]!.value}`,
+      readouts: readouts.slice(0, 2),
+      link: `${APP_LINK}stops/${stop.id}`,
+    });
+  }
+
+  function arriving({ stop }: Call, today: Day): Readout {
+    const isNear = daysBetween(today, stop.dayDate) < WEEK;
+    const when = stop.arrival && isNear ? `${weekday(stop.dayDate)} ${clock(stop.arrival)}` : fullDate(stop.dayDate);
+    return readout('widgets.arrives', when);
+  }
+
+  function atSea({ next, date, dayOfCruise }: Whereabouts): Panel {
+    const label = seaLabels.get(date);
+    const day = dayOfDays(dayOfCruise);
+    return completePanel({
+      state: 'sea',
+      next: nameOf(next),
+      date: fullDate(date),
+      eyebrow: label ? `${word('common.atSea')} · ${day}` : day,
+      // Without an itinerary nobody knows whether the ship is at sea.
+      title: stops.length ? (label ?? word('common.atSea')) : cruise.ship,
+      detail: stops.length ? cruise.ship : cruise.name,
+      caption: nextCaption(next) || day,
+      readouts: next
+        ? [readout('widgets.next', nameOf(next)!), arriving(next, date)]
+        : [readout('widgets.sailed', fullDate(cruise.startDate)), ends()],
+      link,
+    });
+  }
+
+  return {
+    countdown() {
+      const first = calls[0];
+      const label = first?.stop.dayDate === cruise.startDate ? 'widgets.from' : 'widgets.firstPort';
+      return completePanel({
+        state: 'countdown',
+        eyebrow: word('widgets.nextCruise'),
+        title: cruise.name,
+        detail: cruise.ship,
+        caption: fullDate(cruise.startDate),
+        readouts: [readout('widgets.sails', fullDate(cruise.startDate)), first ? readout(label, nameOf(first)!) : ends()],
+        link,
+      });
+    },
+    aboard(whereabouts) {
+      if (whereabouts.state === 'boarding') return boarding(whereabouts);
+      return whereabouts.call ? inPort(whereabouts.call, whereabouts) : atSea(whereabouts);
+    },
+  };
+}

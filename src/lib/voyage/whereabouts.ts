@@ -66,7 +66,11 @@ function callAfter(calls: readonly Call[], reachedIndex: number, now: Instant): 
 }
 
 /** For a cruise under way at `now`. */
-export function whereaboutsAt({ voyage, calls, phoneZone }: Schedule, now: Instant, today?: Day): Whereabouts {
+export function whereaboutsAt(
+  { voyage, calls, phoneZone }: Schedule,
+  now: Instant,
+  today?: Day,
+): Whereabouts {
   const { startDate, endDate } = voyage.cruise;
   const { here, reachedIndex } = locate(calls, now);
   const reached = calls[reachedIndex];
@@ -82,7 +86,14 @@ export function whereaboutsAt({ voyage, calls, phoneZone }: Schedule, now: Insta
   const hasSailed = home ? now >= home.over || now > (home.departure ?? now) : reached !== undefined;
   const inTimedStay = here !== null && here.arrival !== null && here.departure !== null;
   if (date === startDate && !hasSailed && !inTimedStay) {
-    return { state: 'boarding', call: home, next: home ? callAfter(calls, 0, now) : next, date, zone, dayOfCruise };
+    return {
+      state: 'boarding',
+      call: home,
+      next: home ? callAfter(calls, 0, now) : next,
+      date,
+      zone,
+      dayOfCruise,
+    };
   }
   return { state: here ? 'port' : 'sea', call: here, next, date, zone, dayOfCruise };
 }
@@ -95,7 +106,8 @@ export function handoverOf({ voyage, calls, lastZone }: Schedule): Instant {
 
 /** Ties are settled the same way on every device. */
 export function earlierStartFirst(a: Voyage, b: Voyage): number {
-  const key = ({ cruise }: Voyage): string => cruise.startDate + cruise.endDate + cruise.createdAt + cruise.id;
+  const key = ({ cruise }: Voyage): string =>
+    cruise.startDate + cruise.endDate + cruise.createdAt + cruise.id;
   return key(a) < key(b) ? -1 : 1;
 }
 

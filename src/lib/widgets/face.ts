@@ -60,3 +60,18 @@ export const LIST_ROWS = 5;
 export function spokenLabel({ dial, panel }: Pick<Face, 'dial' | 'panel'>): string {
   return dial.spoken ? `${dial.spoken}. ${panel.spoken}` : panel.spoken;
 }
+
+/** Every word on the medium size, the dial's first. */
+export function mediumText({ dial, panel }: Face): string {
+  const readouts = panel.readouts.map(({ label, value }) => `${label} ${value}`);
+  return [
+    `${dial.value} ${dial.unit}`.trim(),
+    panel.date,
+    panel.eyebrow,
+    panel.title,
+    panel.detail,
+    ...readouts,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -18,7 +18,10 @@ export function positionAmong(stops: readonly PlacedStop[], { call, next, date }
 }
 
 /** The lines that the large size lists: one behind the ship, where there is one, and the rest ahead. */
-export function windowAround(count: number, { passed, isThere }: Position): { index: number; mark: Row['mark'] }[] {
+export function windowAround(
+  count: number,
+  { passed, isThere }: Position,
+): { index: number; mark: Row['mark'] }[] {
   const first = clamp(passed - 1, 0, Math.max(0, count - LIST_ROWS));
   const lines: ReturnType<typeof windowAround> = [];
   for (let index = first; index < Math.min(count, first + LIST_ROWS); index++) {

@@ -33,7 +33,8 @@ export function reachOf(voyages: readonly Voyage[], { now, phoneZone }: Moment):
     schedules.push(schedule);
     allOver = Math.max(allOver, overEverywhere(voyage.cruise.endDate));
     // The first cruise that finds no room still gets its countdown.
-    if (opens > now && begun >= ALWAYS_COVERED_CRUISES && nights >= ENOUGH_NIGHTS) limit = Math.min(limit, opens);
+    if (opens > now && begun >= ALWAYS_COVERED_CRUISES && nights >= ENOUGH_NIGHTS)
+      limit = Math.min(limit, opens);
     if (opens >= limit) break;
     if (schedule.over > now) begun++;
     nights += nightsOf(voyage.cruise);

@@ -29,7 +29,8 @@ export function overEverywhere(day: Day): Instant {
 function turningPoints(schedule: Schedule): Instant[] {
   const { startDate, endDate } = schedule.voyage.cruise;
   const points = [beginsSomewhere(startDate), handoverOf(schedule), schedule.over, overEverywhere(endDate)];
-  for (const { begins, departure, over } of schedule.calls) points.push(begins, over, (departure ?? over - 1) + 1);
+  for (const { begins, departure, over } of schedule.calls)
+    points.push(begins, over, (departure ?? over - 1) + 1);
   return points;
 }
 
@@ -49,7 +50,11 @@ function midnightAfter(now: Instant, zone: Zone): Instant {
 }
 
 /** `schedules` has the earliest start first. */
-export function* spellsBetween(schedules: readonly Schedule[], start: Instant, end: Instant): Generator<Spell> {
+export function* spellsBetween(
+  schedules: readonly Schedule[],
+  start: Instant,
+  end: Instant,
+): Generator<Spell> {
   const points = schedules.flatMap(turningPoints).sort((a, b) => b - a);
   const windows = schedules.map((schedule) => ({
     schedule,
@@ -57,20 +62,27 @@ export function* spellsBetween(schedules: readonly Schedule[], start: Instant, e
     closes: overEverywhere(schedule.voyage.cruise.endDate),
   }));
 
-  for (let from = start; from < end; ) {
+  for (let from = start; from < end;) {
     while (points.length && points.at(-1)! <= from) points.pop();
     let until = Math.min(end, points.at(-1) ?? end);
     while (windows[0] && windows[0].closes <= from) windows.shift();
-    const inPlay = windows.filter(({ opens, closes }) => opens <= from && from < closes).map(({ schedule }) => schedule);
+    const inPlay = windows
+      .filter(({ opens, closes }) => opens <= from && from < closes)
+      .map(({ schedule }) => schedule);
     const [only] = inPlay;
 
     if (only && inPlay.length === 1 && from >= (only.calls[0]?.begins ?? Infinity) && from < only.over) {
       // From its first port on, a cruise on its own owes nothing to the phone's date.
       const whereabouts = whereaboutsAt(only, from);
       until = Math.min(until, midnightAfter(from, whereabouts.zone));
-      yield { from, until, standings: [{ day: null, standing: { kind: 'aboard', schedule: only, whereabouts } }] };
+      yield {
+        from,
+        until,
+        standings: [{ day: null, standing: { kind: 'aboard', schedule: only, whereabouts } }],
+      };
     } else {
-      for (const schedule of inPlay) until = Math.min(until, midnightAfter(from, whereaboutsAt(schedule, from).zone));
+      for (const schedule of inPlay)
+        until = Math.min(until, midnightAfter(from, whereaboutsAt(schedule, from).zone));
       const upcoming = windows.find(({ opens }) => opens > from);
       const candidates = upcoming ? [...inPlay, upcoming.schedule] : inPlay;
       yield { from, until, standings: byPhoneDate(candidates, from, until) };

@@ -21,8 +21,12 @@ interface Reading {
 }
 
 /** Adds the spell's frames: one for each phone date at its start, and again whenever an arc moves. */
-function addFrames({ frames }: Feed, { from, until }: Pick<Spell, 'from' | 'until'>, readings: readonly Reading[]): void {
-  for (let at = from; at < until; ) {
+function addFrames(
+  { frames }: Feed,
+  { from, until }: Pick<Spell, 'from' | 'until'>,
+  readings: readonly Reading[],
+): void {
+  for (let at = from; at < until;) {
     let next = Infinity;
     for (const { day, dial, page, arc } of readings) {
       const progress = progressAt(arc, at);
@@ -37,7 +41,11 @@ function addFrames({ frames }: Feed, { from, until }: Pick<Spell, 'from' | 'unti
 }
 
 /** Builds the feed from `moment` on, pausing after each small piece so that a caller can let the screen draw. */
-export function* feedInPieces(voyages: readonly Voyage[], moment: Moment, wording: Wording): Generator<void, Feed> {
+export function* feedInPieces(
+  voyages: readonly Voyage[],
+  moment: Moment,
+  wording: Wording,
+): Generator<void, Feed> {
   const feed: Feed = { version: FEED_VERSION, frames: [], dials: [], pages: [], rows: [] };
   const dialPlace = memoize((dial: Dial) => feed.dials.push(dial) - 1);
   const rowPlace = memoize((row: Row) => feed.rows.push(row) - 1);
@@ -56,7 +64,12 @@ export function* feedInPieces(voyages: readonly Voyage[], moment: Moment, wordin
     const readings: Reading[] = [];
     for (const { day, standing } of spell.standings) {
       const surround = standing.kind === 'none' ? closing() : writer.surround(standing);
-      readings.push({ day, dial: dialPlace(writer.dial(standing)), page: pagePlace(surround), arc: arcOf(standing) });
+      readings.push({
+        day,
+        dial: dialPlace(writer.dial(standing)),
+        page: pagePlace(surround),
+        arc: arcOf(standing),
+      });
       yield;
     }
     addFrames(feed, spell, readings);

@@ -23,7 +23,10 @@ export function dialWriter({ t, word, number, roundedStay, locale }: Phrases): (
       value: roundedStay(minutes),
       unit: word('widgets.inPortUnit'),
       shortUnit: word('widgets.portUnit'),
-      spoken: t('widgets.spokenHours', { count: hours, hours: String(hours).replace('.', locale.decimalMark) }),
+      spoken: t('widgets.spokenHours', {
+        count: hours,
+        hours: String(hours).replace('.', locale.decimalMark),
+      }),
     };
   });
 

@@ -27,9 +27,12 @@ export function faceWriter(wording: Wording): FaceWriter {
     const rows = voyageRows(schedule.voyage, phrases);
     return {
       countdown: once((): Surround => ({ panel: panels.countdown(), rows: rows(null) })),
-      aboard: memoize((where: Whereabouts): Surround => ({ panel: panels.aboard(where), rows: rows(where) }), {
-        getCacheKey: ({ state, date, call, next }) => `${state} ${date} ${call?.stop.id} ${next?.stop.id}`,
-      }),
+      aboard: memoize(
+        (where: Whereabouts): Surround => ({ panel: panels.aboard(where), rows: rows(where) }),
+        {
+          getCacheKey: ({ state, date, call, next }) => `${state} ${date} ${call?.stop.id} ${next?.stop.id}`,
+        },
+      ),
     };
   });
   return {

@@ -4,19 +4,14 @@ import { type Face, LIST_ROWS, type Row } from '../../lib/widgets/face';
 import { ANCHOR_DIAL } from './dials';
 import { completePanel } from './panel';
 
-function recentCountries({ visitedPorts, visitedCountries }: Tally, { t, day, countryName }: Wording): Row[] {
-  return visitedCountries
-    .map(({ countryCode, ports }) => ({
-      countryCode,
-      count: ports.length,
-      last: ports.flatMap(({ visits }) => visits).reduce((latest, visit) => (visit.day > latest ? visit.day : latest), ''),
-    }))
-    .sort((a, b) => (a.last < b.last ? 1 : -1))
+function recentCountries({ visitedCountries }: Tally, { t, countryName }: Wording): Row[] {
+  return [...visitedCountries]
+    .sort((a, b) => (a.lastDay < b.lastDay ? 1 : -1))
     .slice(0, LIST_ROWS)
-    .map(({ countryCode, count, last }) => ({
-      date: day(last, 'monthYear'),
+    .map(({ countryCode, ports, lastDay }) => ({
+      date: lastDay.slice(0, 4),
       name: countryName(countryCode),
-      times: t('common.ports', { count }),
+      times: t('common.ports', { count: ports.length }),
       isPort: true,
       mark: 'past',
     }));

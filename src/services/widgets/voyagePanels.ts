@@ -23,7 +23,9 @@ export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): Voy
   const link = `${APP_LINK}cruises/${cruise.id}`;
   const days = nightsOf(cruise) + 1;
   const dayOfDays = memoize((day: number) => t('widgets.dayOf', { day, days }));
-  const seaLabels = new Map(stops.filter(({ kind }) => kind === 'sea').map(({ dayDate, label }) => [dayDate, label]));
+  const seaLabels = new Map(
+    stops.filter(({ kind }) => kind === 'sea').map(({ dayDate, label }) => [dayDate, label]),
+  );
 
   const readout = (label: MessageKey, value: string): Readout => ({ label: word(label), value });
   const nameOf = (call: Call | null): string | null => call && stopName(call.stop);
@@ -86,7 +88,8 @@ export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): Voy
 
   function arriving({ stop }: Call, today: Day): Readout {
     const isNear = daysBetween(today, stop.dayDate) < WEEK;
-    const when = stop.arrival && isNear ? `${weekday(stop.dayDate)} ${clock(stop.arrival)}` : fullDate(stop.dayDate);
+    const when =
+      stop.arrival && isNear ? `${weekday(stop.dayDate)} ${clock(stop.arrival)}` : fullDate(stop.dayDate);
     return readout('widgets.arrives', when);
   }
 
@@ -119,7 +122,10 @@ export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): Voy
         title: cruise.name,
         detail: cruise.ship,
         caption: fullDate(cruise.startDate),
-        readouts: [readout('widgets.sails', fullDate(cruise.startDate)), first ? readout(label, nameOf(first)!) : ends()],
+        readouts: [
+          readout('widgets.sails', fullDate(cruise.startDate)),
+          first ? readout(label, nameOf(first)!) : ends(),
+        ],
         link,
       });
     },

@@ -24,9 +24,12 @@ export function voyageRows(voyage: Voyage, phrases: Phrases): (whereabouts: Wher
 
   function positionOf(whereabouts: Whereabouts | null): Position {
     if (!whereabouts) return { passed: 0, isThere: false };
-    return stops.length ? positionAmong(stops, whereabouts) : { passed: whereabouts.dayOfCruise - 1, isThere: true };
+    return stops.length
+      ? positionAmong(stops, whereabouts)
+      : { passed: whereabouts.dayOfCruise - 1, isThere: true };
   }
 
   const count = stops.length || nightsOf(cruise) + 1;
-  return (whereabouts) => windowAround(count, positionOf(whereabouts)).map(({ index, mark }) => variantsOf(index)[mark]);
+  return (whereabouts) =>
+    windowAround(count, positionOf(whereabouts)).map(({ index, mark }) => variantsOf(index)[mark]);
 }

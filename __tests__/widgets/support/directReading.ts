@@ -1,0 +1,105 @@
+import { memoize } from 'es-toolkit/function';
+import moment from 'moment-timezone';
+
+import type { Voyage } from '../../../src/lib/voyage/voyage';
+
+// The rules of where the ship is, read one sentence at a time for a single instant. It shares no code with
+// the app, and goes by dates in zones where the app goes by precomputed instants.
+
+const DAY = 86_400_000;
+const instants = memoize((key: string) => moment.tz(key.slice(0, 16), key.slice(16)).valueOf());
+const at = (wall: string, zone: string) => instants(wall + zone);
+const dateIn = (now: number, zone: string) =>
+  new Date(now - moment.tz.zone(zone)!.utcOffset(now) * 60_000).toISOString().slice(0, 10);
+const daysFrom = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+function portsOf({ stops }: Voyage) {
+  return stops
+    .filter((stop) => stop.kind === 'port' && !stop.missed)
+    .map((stop) => {
+      const zone = stop.port!.timezone;
+      const arrives = stop.arrival ? at(stop.arrival, zone) : null;
+      const departs = stop.departure ? Math.max(at(stop.departure, zone), arrives ?? -Infinity) : null;
+      return { stop, name: stop.port!.name, zone, arrives, departs };
+    });
+}
+
+function readCruise(voyage: Voyage, now: number, phoneZone: string) {
+  const { startDate, endDate } = voyage.cruise;
+  const ports = portsOf(voyage);
+  const lastZone = ports.at(-1)?.zone ?? phoneZone;
+
+  const hasArrived = (port) => port.arrives !== null && port.arrives <= now;
+  const hasBegun = (port, index) =>
+    port.arrives !== null
+      ? hasArrived(port)
+      : dateIn(now, port.zone) >= port.stop.dayDate &&
+        ports.slice(0, index).every((earlier) => earlier.arrives === null || hasArrived(earlier));
+  const hasEnded = (port, index) => {
+    if (index === ports.length - 1 && (port.stop.departure ?? port.stop.dayDate) >= endDate) return false;
+    if (ports.slice(index + 1).some(hasArrived)) return true;
+    return port.departs !== null ? now > port.departs : dateIn(now, port.zone) > port.stop.dayDate;
+  };
+
+  const started = dateIn(now, phoneZone) >= startDate || (ports.length > 0 && hasBegun(ports[0], 0));
+  const completed = dateIn(now, lastZone) > endDate;
+
+  const covering = ports.filter((port, index) => hasBegun(port, index) && !hasEnded(port, index));
+  const here = covering.filter(hasArrived).sort((a, b) => b.arrives! - a.arrives!)[0] ?? covering[0];
+  const reached = here ?? ports.findLast(hasBegun);
+  const nextAfter = (port) =>
+    ports.find((other, index) => index > ports.indexOf(port) && !hasEnded(other, index));
+  const next = nextAfter(reached);
+
+  let date = dateIn(now, reached?.zone ?? phoneZone);
+  if (next && date > next.stop.dayDate) date = next.stop.dayDate;
+  if (here && date < here.stop.dayDate) date = here.stop.dayDate;
+  if (date > endDate) date = endDate;
+  if (date < startDate) date = startDate;
+
+  const timed = here && here.arrives !== null && here.departs !== null;
+  const home = ports[0]?.stop.dayDate === startDate ? ports[0] : undefined;
+  const sailed = home ? hasEnded(home, 0) || (home.departs !== null && now > home.departs) : Boolean(reached);
+  const day = { day: daysFrom(startDate, date) + 1, days: daysFrom(startDate, endDate) + 1 };
+
+  let reading;
+  if (date === startDate && !sailed && !timed) {
+    reading = {
+      state: 'countdown',
+      daysToGo: 0,
+      port: home?.name,
+      next: (home ? nextAfter(home) : next)?.name,
+    };
+  } else if (here) {
+    const minutes = timed ? (here.departs! - here.arrives!) / 60_000 : undefined;
+    reading = { state: 'port', port: here.name, next: next?.name, minutes, stopId: here.stop.id, ...day };
+  } else {
+    reading = { state: 'sea', next: next?.name, ...day };
+  }
+  const holds = now < Math.max(at(`${endDate}T12:00`, lastZone), ports.at(-1)?.arrives ?? 0);
+  return { cruise: voyage.cruise, started, completed, holds, reading };
+}
+
+/** `voyages` have distinct start dates. */
+export function readDirectly(voyages: Voyage[], now: number, phoneZone: string) {
+  const cruises = voyages
+    .map((voyage) => readCruise(voyage, now, phoneZone))
+    .sort((a, b) => a.cruise.startDate.localeCompare(b.cruise.startDate));
+
+  const underWay = cruises.filter(({ started, completed }) => started && !completed);
+  const latest = underWay.at(-1);
+  if (latest) {
+    const arriving = underWay.findLast(
+      (other) => other !== latest && other.cruise.endDate === latest.cruise.startDate && other.holds,
+    );
+    const { cruise, reading } = arriving ?? latest;
+    return { cruiseId: cruise.id, ...reading };
+  }
+  const upcoming = cruises.find(({ started }) => !started)?.cruise;
+  if (!upcoming) return { state: 'none' };
+  return {
+    state: 'countdown',
+    cruiseId: upcoming.id,
+    daysToGo: daysFrom(dateIn(now, phoneZone), upcoming.startDate),
+  };
+}

@@ -104,10 +104,10 @@ async function storeReceived(db: Database, { received }: Change, applied: Applie
 /** Must run while the records' cruises exist, since only they tell a sample from the user's own. */
 async function markPending(db: Database, touched: readonly Touched[]): Promise<void> {
   await db.runAsync(
-    `INSERT INTO sync_state (recordType, recordId, pending)
-     SELECT value ->> 0, value ->> 1, 1 FROM json_each(?)
+    `INSERT INTO sync_state (recordType, recordId, cruiseId, pending)
+     SELECT value ->> 0, value ->> 1, value ->> 2, 1 FROM json_each(?)
      WHERE NOT EXISTS (SELECT 1 FROM cruises WHERE cruises.id = value ->> 2 AND isSample)
-     ON CONFLICT DO UPDATE SET pending = 1`,
+     ON CONFLICT DO UPDATE SET pending = 1, cruiseId = excluded.cruiseId`,
     [JSON.stringify(touched.map(({ recordType, recordId, cruiseId }) => [recordType, recordId, cruiseId]))],
   );
 }

@@ -72,11 +72,23 @@ CREATE TABLE tombstones (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX tombstones_by_cruise ON tombstones (cruiseId);
 
+-- pending: written here since sync last looked. changeTag: the cloud file that holds this version.
 CREATE TABLE sync_state (
-  recordType TEXT NOT NULL, recordId TEXT NOT NULL, changeTag TEXT, pending INTEGER NOT NULL,
+  recordType TEXT NOT NULL, recordId TEXT NOT NULL, cruiseId TEXT, pending INTEGER NOT NULL,
+  changeTag TEXT, history TEXT,
   PRIMARY KEY (recordType, recordId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX sync_state_pending ON sync_state (recordType) WHERE pending;
+CREATE INDEX sync_state_by_cruise ON sync_state (cruiseId);
+CREATE INDEX sync_state_unsent ON sync_state (cruiseId) WHERE pending OR changeTag IS NULL;
+
+CREATE TABLE sync_files (
+  name TEXT PRIMARY KEY, cruiseId TEXT, standing TEXT NOT NULL, mergedAt INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE INDEX sync_files_by_cruise ON sync_files (cruiseId);
+
+CREATE TABLE sync_photos_due (cruiseId TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+CREATE TABLE sync_photos_cleared (photoId TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+CREATE TABLE sync_account (account TEXT NOT NULL) STRICT;
 
 CREATE TABLE last_stamp (stamp TEXT NOT NULL) STRICT;
 INSERT INTO last_stamp VALUES ('1970-01-01T00:00:00.000Z');

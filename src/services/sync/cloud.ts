@@ -1,0 +1,27 @@
+export interface CloudFile {
+  name: string;
+  /** Tells apart files of the same name, which Drive allows. */
+  handle: string;
+  /** iCloud takes a file at once and uploads it later, or finds no room for it. */
+  state: 'stored' | 'uploading' | 'noRoom';
+}
+
+/** The user's private storage. A listing may be late or partial, so absence never means deletion. */
+export interface Cloud {
+  /** Names whoever is signed in. It is asked before each round. */
+  account(): Promise<string>;
+  /** The files whose names begin with `group` and a dot. */
+  list(group: string): Promise<CloudFile[]>;
+  /** Null if the file cannot be had just now. */
+  get(file: CloudFile): Promise<Uint8Array | null>;
+  put(name: string, bytes: Uint8Array): Promise<CloudFile>;
+  /** A missing file is no error. */
+  remove(file: CloudFile): Promise<void>;
+}
+
+/** A platform's cloud. */
+export interface CloudService extends Cloud {
+  provider: 'iCloud' | 'Google Drive';
+  /** Where the app can ask for an account itself. False if the user cancels. */
+  signIn?(): Promise<boolean>;
+}

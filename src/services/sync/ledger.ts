@@ -1,0 +1,82 @@
+import type { Shelf } from '../../lib/sync/fileNames';
+import type { KnownFile } from '../../lib/sync/shelfFiles';
+import { type Database, LIST, selectValues } from '../db/database';
+
+// What this device knows of the cloud. Losing it loses nothing: all is merged and sent again.
+
+export async function readKnownFiles(db: Database, shelf?: Shelf): Promise<(KnownFile & { shelf: Shelf })[]> {
+  const rows = await selectValues<string>(
+    db,
+    `SELECT json_object('name', name, 'shelf', cruiseId, 'standing', standing, 'mergedAt', mergedAt) || '' AS value
+     FROM sync_files ${shelf === undefined ? '' : 'WHERE cruiseId IS ?'}`,
+    shelf === undefined ? [] : [shelf],
+  );
+  return rows.map((row) => JSON.parse(row) as KnownFile & { shelf: Shelf });
+}
+
+export async function saveKnownFiles(db: Database, shelf: Shelf, files: readonly KnownFile[]): Promise<void> {
+  await db.runAsync(
+    `INSERT OR REPLACE INTO sync_files (name, cruiseId, standing, mergedAt)
+     SELECT value ->> 'name', ?, value ->> 'standing', value ->> 'mergedAt' FROM json_each(?)`,
+    [shelf, JSON.stringify(files)],
+  );
+}
+
+export async function forgetFiles(db: Database, names: readonly string[]): Promise<void> {
+  await db.runAsync(`DELETE FROM sync_files WHERE name IN ${LIST}`, [JSON.stringify(names)]);
+}
+
+export function readUnsentShelves(db: Database): Promise<Shelf[]> {
+  return selectValues<Shelf>(
+    db,
+    `SELECT DISTINCT cruiseId AS value FROM sync_state INDEXED BY sync_state_unsent
+     WHERE pending OR changeTag IS NULL`,
+  );
+}
+
+export async function readAccount(db: Database): Promise<string | undefined> {
+  return (await selectValues<string>(db, 'SELECT account AS value FROM sync_account'))[0];
+}
+
+export async function saveAccount(db: Database, account: string): Promise<void> {
+  await db.runAsync('INSERT INTO sync_account VALUES (?)', [account]);
+}
+
+export async function forgetCloud(db: Database): Promise<void> {
+  await db.execAsync(
+    `DELETE FROM sync_account; DELETE FROM sync_files; DELETE FROM sync_photos_cleared;
+     UPDATE sync_state SET changeTag = NULL`,
+  );
+}
+
+/** The cruises whose photo files must be compared with the cloud's, the latest cruise first. */
+export function readPhotosDue(db: Database): Promise<string[]> {
+  return selectValues<string>(
+    db,
+    'SELECT cruiseId AS value FROM sync_photos_due LEFT JOIN cruises ON id = cruiseId ORDER BY startDate DESC',
+  );
+}
+
+export async function setPhotosDue(db: Database, cruiseId: string, due: boolean): Promise<void> {
+  await db.runAsync(
+    due
+      ? 'INSERT OR IGNORE INTO sync_photos_due VALUES (?)'
+      : 'DELETE FROM sync_photos_due WHERE cruiseId = ?',
+    [cruiseId],
+  );
+}
+
+export async function noteClearedPhotos(db: Database, photoIds: readonly string[]): Promise<void> {
+  await db.runAsync('INSERT OR IGNORE INTO sync_photos_cleared SELECT value FROM json_each(?)', [
+    JSON.stringify(photoIds),
+  ]);
+}
+
+/** Those of the photos whose files this device removed from the cloud. Each is reported once. */
+export async function takeClearedPhotos(db: Database, photoIds: readonly string[]): Promise<string[]> {
+  if (!photoIds.length) return [];
+  const [rows, params] = [`FROM sync_photos_cleared WHERE photoId IN ${LIST}`, [JSON.stringify(photoIds)]];
+  const cleared = await selectValues<string>(db, `SELECT photoId AS value ${rows}`, params);
+  if (cleared.length) await db.runAsync(`DELETE ${rows}`, params);
+  return cleared;
+}

@@ -1,0 +1,127 @@
+import { type RecordType, type Stamp, recordTypes } from '../../lib/records/types';
+import type { Shelf } from '../../lib/sync/fileNames';
+import { versionOf } from '../../lib/sync/recordsFile';
+import { type History, type Version, historyOf, keyOf, portIdsOf } from '../../lib/sync/versions';
+import { type Database, LIST, type SqlValue, selectValues } from '../db/database';
+import { selectRecords } from '../db/records';
+
+/** A record or tombstone of this device, with its sync state. */
+export interface Held {
+  version: Version;
+  /** Written here since sync last looked. */
+  pending: boolean;
+  /** The cloud file that holds this version. */
+  changeTag: string | null;
+}
+
+type StateRow = [
+  type: RecordType,
+  id: string,
+  pending: number,
+  changeTag: string | null,
+  history: History | null,
+];
+type TombstoneRow = [type: RecordType, id: string, deletedAt: Stamp];
+
+const KEYS = '(recordType, recordId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+
+function keysOf(versions: readonly Version[]): string {
+  return JSON.stringify(versions.map(({ type, id }) => [type, id]));
+}
+
+async function selectRows<Row>(
+  db: Database,
+  columns: string,
+  from: string,
+  params: SqlValue[],
+): Promise<Row[]> {
+  const sql = `SELECT json_group_array(json_array(recordType, recordId, ${columns})) AS json FROM ${from}`;
+  const [row] = await db.getAllAsync<{ json: string }>(sql, params);
+  return JSON.parse(row!.json) as Row[];
+}
+
+/** Adds the tombstones and sync states that `where` selects to the living versions. */
+async function withStates(
+  db: Database,
+  living: Version[],
+  where: string,
+  params: SqlValue[],
+): Promise<Held[]> {
+  const tombstones = await selectRows<TombstoneRow>(db, 'deletedAt', `tombstones WHERE ${where}`, params);
+  const rows = await selectRows<StateRow>(
+    db,
+    'pending, changeTag, json(history)',
+    `sync_state WHERE ${where}`,
+    params,
+  );
+  const states = new Map(rows.map(([type, id, ...state]) => [keyOf({ type, id }), state]));
+  return [...living, ...tombstones.map(([type, id, stamp]) => ({ type, id, stamp, fields: null }))].map(
+    (version) => {
+      const [pending = 1, changeTag = null, history] = states.get(keyOf(version)) ?? [];
+      return { version: { ...version, ...history }, pending: Boolean(pending), changeTag };
+    },
+  );
+}
+
+async function selectVersions(
+  db: Database,
+  type: RecordType,
+  clauses: string,
+  params: SqlValue[],
+): Promise<Version[]> {
+  return (await selectRecords(db, type, clauses, params)).map((record) => versionOf(type, record));
+}
+
+/** All that a shelf holds. A cruise comes with the own ports that it or the `incoming` versions use. */
+export async function readShelf(db: Database, shelf: Shelf, incoming: readonly Version[]): Promise<Held[]> {
+  if (shelf === null)
+    return withStates(db, await selectVersions(db, 'port', '', []), "recordType = 'port'", []);
+
+  let living: Version[] = [];
+  for (const type of recordTypes.filter((each) => each !== 'port')) {
+    const column = type === 'cruise' ? 'id' : 'cruiseId';
+    living = living.concat(await selectVersions(db, type, `WHERE ${column} = ?`, [shelf]));
+  }
+  const portIds = [JSON.stringify(portIdsOf([...living, ...incoming]))];
+  const ports = await selectVersions(db, 'port', `WHERE id IN ${LIST}`, portIds);
+  return [
+    ...(await withStates(db, living, 'cruiseId = ?', [shelf])),
+    ...(await withStates(db, ports, `recordType = 'port' AND recordId IN ${LIST}`, portIds)),
+  ];
+}
+
+export function readOwnPortsInUse(db: Database): Promise<string[]> {
+  return selectValues<string>(
+    db,
+    'SELECT id AS value FROM own_ports WHERE EXISTS (SELECT 1 FROM stops WHERE portId = own_ports.id)',
+  );
+}
+
+export async function saveStates(db: Database, shelf: Shelf, held: readonly Held[]): Promise<void> {
+  if (!held.length) return;
+  const rows = held.map(({ version, changeTag }) => [
+    version.type,
+    version.id,
+    version.type === 'port' ? null : shelf,
+    changeTag,
+    historyOf(version),
+  ]);
+  await db.runAsync(
+    `INSERT OR REPLACE INTO sync_state (recordType, recordId, cruiseId, pending, changeTag, history)
+     SELECT value ->> 0, value ->> 1, value ->> 2, 0, value ->> 3, nullif(value ->> 4, '{}') FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** Leaves `pending` alone, so that an edit made during the upload is sent next. */
+export async function tagSent(db: Database, versions: readonly Version[], fileName: string): Promise<void> {
+  await db.runAsync(`UPDATE sync_state SET changeTag = ? WHERE ${KEYS}`, [fileName, keysOf(versions)]);
+}
+
+export async function forgetVersions(
+  db: Database,
+  table: 'sync_state' | 'tombstones',
+  versions: readonly Version[],
+): Promise<void> {
+  if (versions.length) await db.runAsync(`DELETE FROM ${table} WHERE ${KEYS}`, [keysOf(versions)]);
+}

@@ -1,0 +1,83 @@
+import type { Photo } from '../../lib/records/types';
+import { type Shelf, photoFileName, photoGroup, photoIdIn } from '../../lib/sync/fileNames';
+import { type Database, selectValues } from '../db/database';
+import { selectByIds, selectRecords } from '../db/records';
+import type { CloudFile } from './cloud';
+import { noteClearedPhotos, readPhotosDue, setPhotosDue } from './ledger';
+import { type Round, carryingOn, confirmStored, download, isFull } from './transfers';
+
+/** Those of the photos that a tombstone has deleted, their own or their cruise's, once it was sent. */
+function deletedAmong(db: Database, cruiseId: string, photoIds: readonly string[]): Promise<string[]> {
+  return selectValues<string>(
+    db,
+    `SELECT value FROM json_each(?) WHERE EXISTS (
+       SELECT 1 FROM tombstones JOIN sync_state USING (recordType, recordId)
+       WHERE NOT pending AND (recordType = 'photo' AND recordId = value OR recordType = 'cruise' AND recordId = ?))`,
+    [JSON.stringify(photoIds), cruiseId],
+  );
+}
+
+async function fetchPhoto(round: Round, { id, localUri }: Photo, copies: CloudFile[]): Promise<boolean> {
+  const { logbook } = round;
+  const bytes = await download(round, copies);
+  if (!bytes) return false;
+  // The photo may have been deleted during the download, and then its file must not stay.
+  await logbook.expectPhotoFiles([localUri]);
+  await logbook.files.write(localUri, bytes);
+  await logbook.discardPhotoFiles([localUri]);
+  // Stored again unchanged, so that screens hear that the picture is there.
+  await logbook.write(
+    async (db) => ({ received: { records: { photo: await selectByIds(db, 'photo', [id]) } } }),
+    'sync',
+  );
+  return true;
+}
+
+/** True once both this device and the cloud have the photo's file. */
+async function syncPhoto(round: Round, photo: Photo, copies: CloudFile[] | undefined): Promise<boolean> {
+  const { files } = round.logbook;
+  if (!(await files.exists(photo.localUri))) {
+    if (copies) return fetchPhoto(round, photo, copies);
+    round.outcome.missingPhotos += 1;
+    return false;
+  }
+  if (copies) return confirmStored(round, copies);
+  const bytes = isFull(round) ? null : await files.read(photo.localUri);
+  if (!bytes) return false;
+  const name = photoFileName(photo.cruiseId, photo.id, await round.digest(bytes));
+  return confirmStored(round, [await round.cloud.put(name, bytes)]);
+}
+
+async function syncCruisePhotos(round: Round, cruiseId: string, recordsStored: boolean): Promise<boolean> {
+  const { cloud, logbook } = round;
+  const listed = new Map<string, CloudFile[]>();
+  for (const file of await cloud.list(photoGroup(cruiseId))) {
+    const id = photoIdIn(file.name);
+    if (id) listed.set(id, [...(listed.get(id) ?? []), file]);
+  }
+
+  const deleted = recordsStored
+    ? await logbook.read((db) => deletedAmong(db, cruiseId, [...listed.keys()]))
+    : [];
+  if (deleted.length) await logbook.read((db) => noteClearedPhotos(db, deleted));
+  for (const file of deleted.flatMap((id) => listed.get(id)!)) await cloud.remove(file);
+
+  let done = recordsStored;
+  for (const photo of await logbook.read((db) =>
+    selectRecords(db, 'photo', 'WHERE cruiseId = ?', [cruiseId]),
+  )) {
+    if (round.shouldStop()) return false;
+    if (!(await carryingOn(round, () => syncPhoto(round, photo, listed.get(photo.id))))) done = false;
+  }
+  return done;
+}
+
+/** Compares photo files with the cloud's, for the cruises whose photo records have changed. */
+export async function syncPhotos(round: Round, storedShelves: ReadonlySet<Shelf>): Promise<void> {
+  for (const cruiseId of await round.logbook.read(readPhotosDue)) {
+    if (round.shouldStop()) return;
+    if (await syncCruisePhotos(round, cruiseId, storedShelves.has(cruiseId))) {
+      await round.logbook.read((db) => setPhotosDue(db, cruiseId, false));
+    }
+  }
+}

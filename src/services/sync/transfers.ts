@@ -1,0 +1,69 @@
+import { Fault } from '../../lib/fault';
+import { digestIn } from '../../lib/sync/fileNames';
+import type { Instant } from '../../lib/time/zones';
+import type { Logbook } from '../logbook/logbook';
+import type { Cloud, CloudFile } from './cloud';
+
+export interface SyncParts {
+  logbook: Logbook;
+  cloud: Cloud;
+  /** SHA-256, in hex. */
+  digest(bytes: Uint8Array): Promise<string>;
+  newId(): string;
+  clock(): Instant;
+}
+
+/** What a round has met so far. */
+export interface Outcome {
+  /** Files are still on their way, so another round should follow. */
+  waiting: boolean;
+  /** Photos that are neither on this device nor in the cloud. */
+  missingPhotos: number;
+  /** Failures that held up only a part of the work. */
+  faults: Fault[];
+}
+
+export interface Round extends SyncParts {
+  outcome: Outcome;
+  /** Asked between files. Once true, the round ends early. */
+  shouldStop(): boolean;
+}
+
+const FULL = 'sync.faults.full';
+const PARTIAL_FAULTS = [FULL, 'sync.faults.damaged', 'sync.faults.newer'];
+
+/** One bad file or a full cloud must not keep everything else from syncing. */
+export async function carryingOn<T>({ outcome }: Round, work: () => Promise<T>): Promise<T | undefined> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof Fault && PARTIAL_FAULTS.includes(error.key))) throw error;
+    outcome.faults.push(error);
+    return undefined;
+  }
+}
+
+export function isFull({ outcome }: Round): boolean {
+  return outcome.faults.some(({ key }) => key === FULL);
+}
+
+/** Whether the cloud itself holds one of a file's copies. If not, the outcome says why. */
+export function confirmStored(round: Round, copies: readonly CloudFile[]): boolean {
+  if (copies.some(({ state }) => state === 'stored')) return true;
+  if (copies.some(({ state }) => state === 'noRoom')) round.outcome.faults.push(new Fault(FULL));
+  round.outcome.waiting = true;
+  return false;
+}
+
+/** The first copy whose bytes match its name, or null if one is yet to come. */
+export async function download(round: Round, copies: readonly CloudFile[]): Promise<Uint8Array | null> {
+  let awaited = false;
+  for (const copy of copies) {
+    const bytes = await round.cloud.get(copy);
+    if (!bytes) awaited = true;
+    else if ((await round.digest(bytes)) === digestIn(copy.name)) return bytes;
+  }
+  if (!awaited) throw new Fault('sync.faults.damaged');
+  round.outcome.waiting = true;
+  return null;
+}

@@ -1,0 +1,88 @@
+import { countBy, maxBy } from 'es-toolkit/array';
+
+import { LINE_NAMES, SHIP_NAMES } from './fleets';
+import type { Page } from './page';
+import { words } from './words';
+
+const FLEET_SHIP = words(SHIP_NAMES, 'g');
+const KNOWN_LINE = words(LINE_NAMES, 'g');
+const SHIP_LABEL =
+  /^(?:your |ihr |dein |euer |cruise )?(?:ship|vessel|(?:kreuzfahrt|fluss)?schiffs?)(?: ?name)?$/i;
+const LINE_LABEL = /^(?:cruise ?line|cruise company|(?:tour )?operator|reederei|(?:reise)?veranstalter)$/i;
+const CABIN_LABEL =
+  /^(?:your |ihre |deine )?(?:cabin|stateroom|suite|kabinen?)[ -]?(?:no\.?|number|nr\.?|nummer|#)?$/i;
+const OTHER_LABEL =
+  /:$|^(?:cabin|stateroom|kabine|date|datum|sail|depart|embark|abfahrt|reise|voyage|cruise|booking|nights|deck|itinerary|route)/i;
+const PROPER_NAME = String.raw`\p{Lu}[\p{L}'’.-]{1,30}(?: (?:(?:of|the|de|da|la|von) ){0,2}(?:\p{Lu}[\p{L}'’-]{0,30}|\d(?![\d.:/])))*`;
+const SHIP_AS_VALUE = new RegExp(String.raw`^(?:ms |m/[sv] )?${PROPER_NAME}`, 'u');
+const SHIP_IN_PROSE = [
+  new RegExp(String.raw`(?<!\p{L})((?:M/?[SVY]|S\.?S\.?|ms) ${PROPER_NAME})`, 'gu'),
+  new RegExp(
+    String.raw`(?:[Aa]board|[Oo]n ?board|[Aa]n Bord (?:der|des|von)|[Ss]hip,?|Schiff) (?:the )?["„“]?(${PROPER_NAME})`,
+    'gu',
+  ),
+];
+const CABIN_NUMBER = String.raw`(?<![a-z\d.,/-]|deck )([A-Z]{0,2}-?\d{3,5}[A-Z]?)(?![\d/]|[.,:]\d| ?(?:€|EUR|sq))`;
+const CABIN_AFTER_WORD = new RegExp(
+  String.raw`(?:cabin|stateroom|suite|kabine|\broom(?<!hotel.{0,64}))[^\n$€£]{0,60}?${CABIN_NUMBER}`,
+  'i',
+);
+const CABIN_AS_VALUE = new RegExp(`^${CABIN_NUMBER}`, 'i');
+const MAX_VALUES = 5;
+const UNASSIGNED = /guarantee|garantie|\bGTY\b|\bTB[AC]\b|assigned|booking|buchung/i;
+
+/** The cells that a label may belong to: the next in its line, the one below it, the one before it. */
+function valuesOf({ lines }: Page, label: RegExp): string[] {
+  const cellsOf = (line = ''): string[] => line.split(/\t|(?<=:) /).filter((cell) => cell !== ':');
+  const values: string[] = [];
+  for (const [row, line] of lines.entries()) {
+    const cells = cellsOf(line);
+    const column = cells.findIndex((cell) => label.test(cell.replace(/ ?:$/, '')));
+    if (column < 0) continue;
+    const below = cellsOf(lines[row + 1]);
+    const isHeading = cells.length > 2 && below.length === cells.length && !/[\d:]/.test(line);
+    const before = cells[column]!.endsWith(':') ? cells[column - 1] : undefined;
+    const candidates = isHeading ? [below[column]] : [cells[column + 1], before, below[column]];
+    const value = candidates.find((cell) => cell && !OTHER_LABEL.test(cell));
+    if (value && values.push(value) === MAX_VALUES) break;
+  }
+  return values;
+}
+
+function mostFrequent(names: string[]): string | undefined {
+  const counts = countBy(names, (name) => `#${name.toLowerCase()}`);
+  return maxBy(names, (name) => counts[`#${name.toLowerCase()}`]!);
+}
+
+function fleetShips(text: string): string[] {
+  return (text.match(FLEET_SHIP) ?? []).filter((name) =>
+    /^\p{Lu}\S*(?: (?:\p{Lu}|\d|of |the )|$)|^HANSEATIC/u.test(name),
+  );
+}
+
+export function findShip(page: Page): string | null {
+  const labelled = valuesOf(page, SHIP_LABEL).map(
+    (value) => fleetShips(value)[0] ?? SHIP_AS_VALUE.exec(value)?.[0],
+  );
+  const inProse = SHIP_IN_PROSE.map((pattern) =>
+    mostFrequent([...page.text.matchAll(pattern)].map(([, name]) => name!)),
+  );
+  const ship = [...labelled, mostFrequent(fleetShips(page.text)), ...inProse].find(Boolean);
+  return ship?.replace(/\.$/, '') ?? null;
+}
+
+/** A brand that stands only in the ship's name does not name the line. */
+export function findCruiseLine(page: Page, ship: string): string | null {
+  const named = page.text.replaceAll(ship, '\t').match(KNOWN_LINE) ?? [];
+  return valuesOf(page, LINE_LABEL)[0]?.slice(0, 80) ?? maxBy(named, ({ length }) => length) ?? null;
+}
+
+export function findCabin(page: Page): string | null {
+  const inLine = page.lines
+    .map((line) => CABIN_AFTER_WORD.exec(line))
+    .find((match) => match && !UNASSIGNED.test(match[0]));
+  const labelled = valuesOf(page, CABIN_LABEL)
+    .map((value) => CABIN_AS_VALUE.exec(value))
+    .find(Boolean);
+  return (labelled ?? inLine)?.[1] ?? null;
+}

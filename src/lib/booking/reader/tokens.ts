@@ -1,0 +1,111 @@
+import rows from '../../ports/catalogue.generated.json';
+import type { Port } from '../../records/types';
+import { foldText } from '../../text/fold';
+import { readTypedClock } from '../../time/typedClock';
+import type { Mention } from './dates';
+import type { Page } from './page';
+import { ARRIVES, ASIDE, AT_SEA, DEPARTS, DISEMBARKS, EMBARKS, TRAVEL, WEEKDAYS, words } from './words';
+
+/** What an itinerary is made of, besides its dates. A `port` is a place that the catalogue knows. */
+export interface Token {
+  kind: 'port' | 'place' | 'sea' | 'time' | 'arrival' | 'departure' | 'aside' | 'travel';
+  at: number;
+  line: number;
+  text: string;
+}
+
+export interface Tokens {
+  list: Token[];
+  /** For each offset of the text, how many tokens begin before it. */
+  countBefore: Uint16Array;
+}
+
+const CLOCK =
+  /(?<![a-z\d]|\d[.,:])(?:\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\b\.?|uhr|h\b)|\d\d?[:.]\d\d(?::00)?(?!\d)|(?:[01]\d|2[0-3])(?:00|15|30|45|59)(?!\d)|\d\d?(?= ?(?:-|bis) ?\d\d? uhr)|(?:12 )?noon|midnight|mitternacht)/gi;
+const ASIDES = words(ASIDE, 'g');
+const TRAVELS = words(TRAVEL, 'g');
+const SEA = words(AT_SEA, 'g');
+const FLIGHT_NUMBER =
+  /\b(?:[A-Z]{2,3}|[A-Z]\d) ?(?!\d?\d(?:00|30)\b)[1-9]\d{2,3}\b(?=.{0,40}(?: to | nach | - |>|→))/g;
+const PRICE = /[€$£] ?\d|\d ?(?:€|EUR|USD|CHF)/g;
+const NOT_THE_SHIPS_TIME = words(
+  `(?:${EMBARKS}|check-?in|all aboard|on board by|alle (?:mann )?an bord|last tender)[^\\t\\d,)]{0,16}$`,
+);
+const ROLE = words(
+  `(?<arrival>${ARRIVES}|${DISEMBARKS}|(?:from|von)(?= $))|${DEPARTS}|(?:until|till|bis)(?= $)`,
+  'g',
+);
+const FILLER = words(
+  `${ARRIVES}|${DEPARTS}|${EMBARKS}|${DISEMBARKS}|${WEEKDAYS.join('|').replace(/\|(?:di|do)\b/g, '')}|dock(?:ed|s|ing)?|tender~|anchored|overnight|` +
+    'über nacht|übernacht~|liegezeit~|reede|check-?in|all aboard|in port|ports? of call|(?:days?|tag) ?\\d{1,3}|\\d\\d?\\. tag|on|in|you|your|we|sie|ihr~|wir|from|von|nach|tba|n/a',
+  'g',
+);
+const HEADING =
+  /^(?:port|hafen|date|datum|day|tag|time|zeit|the|am|a|at|der|die|das|itinerary|route|location|ort|.)$/i;
+const WORD = String.raw`\p{Lu}[\p{L}'’-]{0,30}(?:(?<=\b\p{L}{1,3})\.)?`;
+const JOINT = String.raw`(?:\)?, | \(| ?/ ?| (?:(?:de|del|della|d[aio]s?|l[ae]s?|of|the|at|am|im|and|&) ){0,2}(?:d['’])?)`;
+const NAME = new RegExp(String.raw`(?<!\p{L})${WORD}(?:${JOINT}${WORD}){0,7}\)?`, 'gu');
+
+/** "Anchorage (Whittier), Alaska" has three. */
+export function nameParts(name: string): string[] {
+  return name
+    .split(/[,()/]/)
+    .map(foldText)
+    .filter(Boolean);
+}
+
+const portNames = new Set(
+  (rows as Port[]).flatMap(({ name, nameDe }) => nameParts(`${name},${nameDe ?? ''}`)),
+);
+
+function placeToken(name: string): Pick<Token, 'kind' | 'text'> | null {
+  if (HEADING.test(name)) return null;
+  const [opens, closes] = [name.includes('('), name.includes(')')];
+  const text = opens === closes ? name : opens ? name.slice(0, name.indexOf(' (')) : name.replace(')', '');
+  return { kind: nameParts(text).some((part) => portNames.has(part)) ? 'port' : 'place', text };
+}
+
+function clockToken(page: Page, written: string, at: number): Pick<Token, 'kind' | 'text'> | null {
+  const text = readTypedClock(written.replace(/^12 (?=noon)/i, ''));
+  const line = page.lineAt(at);
+  // A time that has a line to itself is labelled by the line above.
+  const from = page.lineStart(page.lineStart(line) === at ? line - 1 : line);
+  const before = page.text.slice(Math.max(from, at - 80), at);
+  if (!text || NOT_THE_SHIPS_TIME.test(before)) return null;
+  const role = [...before.matchAll(ROLE)].at(-1);
+  return { kind: !role ? 'time' : role.groups?.arrival ? 'arrival' : 'departure', text };
+}
+
+/** Each kind is blanked once found, so that the names are what is left. */
+export function findTokens(page: Page, dates: Mention[]): Tokens {
+  const tokens: Token[] = [];
+  let rest = dates
+    .map(({ at, end }, index) => page.text.slice(dates[index - 1]?.end ?? 0, at) + '\t'.repeat(end - at))
+    .join('');
+  rest += page.text.slice(rest.length);
+  const take = (
+    pattern: RegExp,
+    read: (text: string, at: number) => Pick<Token, 'kind' | 'text'> | null,
+  ): void => {
+    rest = rest.replace(pattern, (text: string, at: number) => {
+      const token = read(text, at);
+      if (token) tokens.push({ ...token, at, line: page.lineAt(at) });
+      return '\t'.repeat(text.length);
+    });
+  };
+
+  take(PRICE, (text) => ({ kind: 'aside', text }));
+  take(ASIDES, (text) => ({ kind: 'aside', text }));
+  take(TRAVELS, (text) => ({ kind: 'travel', text }));
+  take(FLIGHT_NUMBER, (text) => ({ kind: 'travel', text }));
+  take(SEA, (text) => ({ kind: 'sea', text }));
+  take(CLOCK, (text, at) => clockToken(page, text, at));
+  take(FILLER, () => null);
+  take(NAME, placeToken);
+  tokens.sort((a, b) => a.at - b.at);
+  const countBefore = new Uint16Array(page.text.length + 1);
+  tokens.forEach(({ at }, index) =>
+    countBefore.fill(index + 1, at + 1, (tokens[index + 1]?.at ?? Infinity) + 1),
+  );
+  return { list: tokens, countBefore };
+}

@@ -1,0 +1,95 @@
+import { uniq } from 'es-toolkit/array';
+import { round } from 'es-toolkit/math';
+
+import { type NameKind, nameKinds, radix, ranks } from '../../src/lib/ports/place';
+import { fieldEnd, lineEnd } from '../../src/lib/ports/sortedLines';
+import { keysOf, partKeysOf, wordsOf } from '../../src/lib/ports/words';
+import { type Entry, bareName } from './entry';
+import { qualifiersOf } from './qualifiers';
+
+const lineOf = (fields: (string | number)[]): string => fields.join(fieldEnd) + lineEnd;
+
+/** Sorts lines into one string, and says where each starts. */
+function shelve(lines: string[]): { text: string; referenceOf: (line: string) => string } {
+  const offsets = new Map<string, number>();
+  let text = '';
+  for (const line of uniq(lines).sort()) {
+    offsets.set(line, text.length);
+    text += line;
+  }
+  return { text, referenceOf: (line) => offsets.get(line)!.toString(radix) };
+}
+
+/** Each key of a place, with the best kind of name that gives it. */
+function keyKindsOf(entry: Entry): Map<string, NameKind> {
+  const own = [entry.name, entry.nameDe ?? []].flat().map(bareName);
+  const keys = (names: string[]) => names.map(wordsOf).flatMap(keysOf);
+  const parts =
+    entry.rank >= ranks.harbour ? [...own, ...entry.aliases].map(wordsOf).flatMap(partKeysOf) : [];
+  const worstFirst: [NameKind, string[]][] = [
+    [nameKinds.spelling, keys(entry.spellings)],
+    [nameKinds.part, parts],
+    [nameKinds.gateway, keys(entry.gateways)],
+    [nameKinds.alias, keys(entry.aliases)],
+    [nameKinds.own, keys(own)],
+  ];
+  return new Map(worstFirst.flatMap(([kind, keys]) => keys.map((key) => [key, kind] as const)));
+}
+
+/** The two files that the app reads. Entries of equal rank are listed in the order given. */
+export function encode(entries: readonly Entry[]): Record<'catalogue' | 'names', Record<string, string>> {
+  const settingOf = (entry: Entry) => {
+    const others = qualifiersOf(entry).slice(2);
+    return lineOf([entry.countryCode, entry.timezone, entry.region, ...uniq(others.map(({ id }) => id))]);
+  };
+  const settings = shelve(entries.map(settingOf));
+  const rowOf = (entry: Entry) => {
+    const { id, name, nameDe, lat, lon, rank } = entry;
+    const digits = rank >= ranks.harbour ? 3 : 2;
+    const fields = [
+      id,
+      name,
+      round(lat, digits),
+      round(lon, digits),
+      settings.referenceOf(settingOf(entry)),
+      rank,
+    ];
+    return lineOf(nameDe ? [...fields, nameDe] : fields);
+  };
+  const rows = shelve(entries.map(rowOf));
+
+  const names = {
+    ports: [] as string[],
+    spellings: [] as string[],
+    towns: [] as string[],
+    qualifiers: [] as string[],
+  };
+  const lists = new Map<string, string[]>();
+  for (const entry of [...entries].sort((a, b) => b.rank - a.rank)) {
+    const reference = rows.referenceOf(rowOf(entry));
+    const isPort = entry.rank >= ranks.harbour;
+    for (const [key, kind] of keyKindsOf(entry)) {
+      const shelf = !isPort ? 'towns' : kind === nameKinds.spelling ? 'spellings' : 'ports';
+      names[shelf].push(lineOf([key, kind + reference]));
+    }
+    for (const qualifier of qualifiersOf(entry)) {
+      names.qualifiers.push(
+        ...qualifier.names
+          .map(wordsOf)
+          .flatMap(keysOf)
+          .map((key) => lineOf([key, qualifier.id])),
+      );
+      // A country without a port is listed by its largest town.
+      const isListed = qualifier.lists && (isPort || !lists.has(qualifier.id));
+      if (isListed) lists.set(qualifier.id, [...(lists.get(qualifier.id) ?? []), reference]);
+    }
+  }
+  return {
+    catalogue: {
+      rows: rows.text,
+      settings: settings.text,
+      lists: shelve([...lists].map(([id, references]) => lineOf([id, ...uniq(references)]))).text,
+    },
+    names: Object.fromEntries(Object.entries(names).map(([shelf, lines]) => [shelf, shelve(lines).text])),
+  };
+}

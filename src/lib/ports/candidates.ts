@@ -1,0 +1,130 @@
+import type { Port } from '../records/types';
+import { placesIn } from './catalogue';
+import { type Name, namesEqualTo, namesLike, namesStartingWith } from './nameIndex';
+import { type NameKind, type Place, nameKinds, ranks } from './place';
+import { type Phrase, type Query, type WordSet, countOf } from './query';
+import { isSlipOf } from './slips';
+import { keysOf, partKeysOf, wordsOf } from './words';
+
+/** How words of the query fit a place. */
+export type Fit = 'whole' | 'part' | 'start' | 'slip' | 'listed';
+
+export interface Hit {
+  fit: Fit;
+  words: WordSet;
+  points: number;
+}
+
+/** Each place that the query may mean, with the ways in which it fits. */
+export type Candidates = Map<Place, Hit[]>;
+
+const wholePoints: Record<NameKind, number> = { n: 32, a: 29, s: 24, g: 24, p: 15 };
+const startPoints: Record<NameKind, number> = { n: 5, a: 0, s: 0, g: 1, p: -4 };
+const slipPoints = { whole: 6, start: -14 };
+const listedPoints = { whole: 23, start: -6 };
+/** Up to here a word is more often the start of a port than the whole of a village. */
+const shortKey = 3;
+
+function add(candidates: Candidates, place: Place, hit: Hit): void {
+  const hits = candidates.get(place);
+  if (hits) hits.push(hit);
+  else candidates.set(place, [hit]);
+}
+
+function addName(candidates: Candidates, { key, kind, place }: Name, typed: string, { words }: Phrase): void {
+  if (key !== typed) {
+    add(candidates, place, {
+      fit: 'start',
+      words,
+      points: startPoints[kind] + (4 * typed.length) / key.length,
+    });
+    return;
+  }
+  const isObscure = key.length <= shortKey && (place.rank < ranks.harbour || kind === nameKinds.spelling);
+  const fit = kind === nameKinds.part ? 'part' : 'whole';
+  add(candidates, place, { fit, words, points: isObscure ? 8 : wholePoints[kind] });
+}
+
+/** Places whose name the query holds, or the start of whose name. */
+export function addNamed(candidates: Candidates, query: Query): void {
+  // Once "San Ju" has found names, those that merely start with "San" are of no interest.
+  let settledStart = -1;
+  for (const phrase of query.phrases) {
+    const isTelling = (phrase.words & query.telling) !== 0;
+    for (const typed of phrase.keys) {
+      const names = namesEqualTo(typed);
+      const isEnough = phrase.words === query.all || (isTelling && typed.length >= shortKey);
+      if (isEnough && settledStart !== phrase.start) {
+        names.push(...namesStartingWith(typed, 'ports'));
+        if (phrase.isLast && typed.length >= shortKey) names.push(...namesStartingWith(typed, 'towns'));
+      }
+      for (const name of names) addName(candidates, name, typed, phrase);
+      if (names.length > 0 && typed === phrase.keys.at(-1)) settledStart = phrase.start;
+    }
+  }
+}
+
+/** The ports of a country, island, state or region, where the query names nothing else. */
+export function addListed(candidates: Candidates, query: Query, ownPlaces: readonly Place[]): void {
+  for (const { id, words, halfTyped } of query.qualifiers) {
+    const isAlone = halfTyped ? words === query.all : (query.telling & ~query.qualifying) === 0;
+    // "Island" is Iceland in German, but not after another name.
+    const isFiller = words !== query.all && (words & query.telling) === 0;
+    if (!isAlone || isFiller) continue;
+    const points = halfTyped ? listedPoints.start : listedPoints.whole;
+    const places = [...placesIn(id), ...ownPlaces.filter(({ port }) => port.countryCode === id)];
+    places.forEach((place, order) => {
+      add(candidates, place, { fit: 'listed', words, points: points + 1 / (order + 1) });
+    });
+  }
+}
+
+const maxSlipPhrases = 6;
+
+/** Ports whose name the query holds but for a slip of the finger. */
+export function addMistyped(candidates: Candidates, query: Query, typing: boolean): void {
+  const phrases = query.phrases.filter(
+    ({ keys, words }) =>
+      keys[0]!.length > shortKey && words & query.telling & ~query.qualifying && countOf(words) <= 4,
+  );
+  for (const { keys, words, isLast } of phrases.slice(0, maxSlipPhrases)) {
+    const typed = keys.at(-1)!;
+    for (const { key, kind, place } of namesLike(typed, typing && isLast)) {
+      const points = isSlipOf(typed, key, 1)
+        ? slipPoints.whole
+        : isSlipOf(typed, key, 2)
+          ? 0
+          : slipPoints.start;
+      add(candidates, place, {
+        fit: 'slip',
+        words,
+        points: points + (wholePoints[kind] - wholePoints.n) / 2,
+      });
+    }
+  }
+}
+
+export function ownPlace(port: Port): Place {
+  return { port, rank: ranks.regularCall, qualifiers: [port.countryCode] };
+}
+
+/** The user's own ports are few, so they are read afresh for each query. */
+export function addOwn(candidates: Candidates, query: Query, ownPlaces: readonly Place[]): void {
+  for (const place of ownPlaces) {
+    const words = wordsOf(place.port.name);
+    const names: Name[] = [
+      ...keysOf(words).map((key) => ({ key, kind: nameKinds.own, place })),
+      ...partKeysOf(words).map((key) => ({ key, kind: nameKinds.part, place })),
+    ];
+    for (const phrase of query.phrases) {
+      const typed = phrase.keys.at(-1)!;
+      for (const name of names) {
+        const start = phrase.keys.find((key) => name.key.startsWith(key));
+        if (start) addName(candidates, name, start, phrase);
+        else if (typed.length > shortKey && isSlipOf(typed, name.key, 1)) {
+          add(candidates, place, { fit: 'slip', words: phrase.words, points: slipPoints.whole });
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,30 @@
+/** The cruising regions, in the order in which lists show them. */
+export const regionIds = [
+  'westernMediterranean',
+  'adriatic',
+  'easternMediterranean',
+  'atlanticIslands',
+  'westernEurope',
+  'britishIsles',
+  'baltic',
+  'norway',
+  'arctic',
+  'europeanRivers',
+  'caribbean',
+  'centralAmerica',
+  'eastCoast',
+  'americanRivers',
+  'westCoast',
+  'alaska',
+  'southAmerica',
+  'antarctica',
+  'middleEast',
+  'africa',
+  'indianOcean',
+  'southeastAsia',
+  'eastAsia',
+  'australasia',
+  'pacific',
+] as const;
+
+export type RegionId = (typeof regionIds)[number];

@@ -1,0 +1,72 @@
+import type { Port } from '../records/types';
+import { type Candidates, addListed, addMistyped, addNamed, addOwn, ownPlace } from './candidates';
+import { nauticalMiles } from './distance';
+import { slipShelves } from './nameIndex';
+import { ranks } from './place';
+import { type Query, countOf, readQuery } from './query';
+import { type Preferences, type Ranked, rank } from './ranking';
+
+export interface SearchOptions extends Preferences {
+  /** The reader's language. Names of either language are found whatever it is. */
+  language?: 'en' | 'de';
+  ownPorts?: readonly Port[];
+  limit?: number;
+}
+
+export interface PortMatch {
+  port: Port | null;
+  /** False where the name was mistyped or incomplete, or another port fits nearly as well. */
+  sure: boolean;
+}
+
+const defaultLimit = 30;
+const clearLead = 5;
+/** Rivals closer together than this are piers of one call. */
+const sameCallMiles = 10;
+
+/** Does ahead of the first keystroke the little that the search has to set up. */
+export function prepareSearch(): void {
+  slipShelves();
+}
+
+function search(query: Query, options: SearchOptions, typing: boolean): Ranked[] {
+  const candidates: Candidates = new Map();
+  const ownPlaces = options.ownPorts?.map(ownPlace) ?? [];
+  addNamed(candidates, query);
+  addListed(candidates, query, ownPlaces);
+  addOwn(candidates, query, ownPlaces);
+  const ranked = rank(candidates, query, options);
+  const isAnswered = ranked.some(({ place, strays }) => !strays && place.rank >= ranks.cruisePort);
+  if (isAnswered) return ranked;
+  addMistyped(candidates, query, typing);
+  return rank(candidates, query, options);
+}
+
+/** The ports that a half-typed name, an itinerary's line or a country's name may mean, the likeliest first. */
+export function searchPorts(text: string, options: SearchOptions = {}): Port[] {
+  const ranked = search(readQuery(text, true), options, true);
+  // Beside places that fit every word, those that fit only some are clutter.
+  const fitting = ranked[0]?.strays === 0 ? ranked.filter(({ strays }) => !strays) : ranked;
+  return fitting.slice(0, options.limit ?? defaultLimit).map(({ place }) => place.port);
+}
+
+function isPlausible({ place, fit, strays }: Ranked, query: Query): boolean {
+  if (!strays) return fit === 'whole' || (query.telling !== 0 && place.rank >= ranks.cruisePort);
+  const explained = countOf(query.telling & ~strays);
+  if (fit !== 'whole' || explained === 0) return false;
+  return place.rank >= ranks.cruisePort
+    ? countOf(strays) <= explained + 2
+    : !(strays & query.qualifying) && countOf(strays) <= explained;
+}
+
+/** The port that one line of a booking names. */
+export function matchPort(text: string, options: SearchOptions = {}): PortMatch {
+  const query = readQuery(text, false);
+  const [best, ...others] = search(query, options, false).filter((entry) => isPlausible(entry, query));
+  if (!best) return { port: null, sure: false };
+  const { port } = best.place;
+  const hasRival = others.some(
+    ({ place, score }) => best.score - score < clearLead && nauticalMiles(place.port, port) > sameCallMiles,
+  );
+  return { port, sure: (best.fit === 'whole' || best.fit === 'listed') && !best.strays && !hasRival };
+}

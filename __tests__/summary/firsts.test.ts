@@ -1,13 +1,12 @@
+import { without } from 'es-toolkit/array';
 import fc from 'fast-check';
 
 import { firstsOf } from '../../src/lib/summary/firsts';
-import { visitsOf } from '../../src/lib/summary/visits';
+import { tallyLogbook } from '../../src/lib/summary/tally';
 import { shiftDay } from '../../src/lib/time/days';
 import { readForerunners } from '../../src/services/summary/firsts';
 import { anyLogbook, at, ports, sailing } from '../support/sailings';
 import { testLogbook } from '../support/testLogbook';
-
-const { now } = at('2027-01-01T12:00Z');
 
 async function storing(voyages) {
   const { logbook } = await testLogbook();
@@ -25,34 +24,24 @@ async function storing(voyages) {
     );
 }
 
-it('marks new countries and ports, and keeps apart those still ahead', () => {
+it('marks the first call at each country and port, where a missed call was none', () => {
   const earlier = sailing('2025-05-01', ['barcelona', { missed: 'naples' }, 'barcelona']);
-  const voyage = sailing('2026-12-29', ['barcelona', 'tenerife', 'naples', 'palermo', 'valletta', 'naples']);
-  const { byStop, added, ahead } = firstsOf(voyage.cruise.id, visitsOf([voyage, earlier], now));
-  expect(voyage.stops.map(({ id }) => byStop.get(id) ?? '')).toEqual([
-    '',
-    'port',
-    'country',
-    'port',
-    'country',
-    '',
-  ]);
-  expect([added, ahead]).toEqual([
-    { countries: 1, ports: 2 },
-    { countries: 1, ports: 2 },
-  ]);
+  const voyage = sailing('2026-12-29', ['barcelona', 'tenerife', 'naples', 'palermo', 'naples']);
+  const [, tenerife, naples, palermo] = voyage.stops.map(({ id }) => id);
+  expect(firstsOf(voyage, [earlier])).toEqual({
+    newCountries: new Set([naples]),
+    newPorts: new Set([tenerife, naples, palermo]),
+  });
 });
 
 it('gives a turnaround port to the arriving cruise', () => {
-  const voyages = [
-    sailing('2025-05-02', ['naples', 'palermo']),
-    sailing('2025-05-01', ['barcelona', 'naples']),
-  ];
-  const added = voyages.map(({ cruise }) => firstsOf(cruise.id, visitsOf(voyages, now)).added);
-  expect(added).toEqual([
-    { countries: 0, ports: 1 },
-    { countries: 2, ports: 2 },
-  ]);
+  const arriving = sailing('2025-05-01', ['barcelona', 'naples']);
+  const leaving = sailing('2025-05-02', ['naples', 'palermo']);
+  expect(firstsOf(arriving, [leaving]).newCountries.size).toBe(2);
+  expect(firstsOf(leaving, [arriving])).toEqual({
+    newCountries: new Set(),
+    newPorts: new Set([leaving.stops[1].id]),
+  });
 });
 
 it('reads only the earliest calls, however long the history', async () => {
@@ -67,15 +56,18 @@ it('reads only the earliest calls, however long the history', async () => {
   ]);
 });
 
-it('finds from those the same firsts as from the whole logbook', () =>
+it('finds from those the same firsts as from the whole logbook, and they add up to its totals', () =>
   fc.assert(
     fc.asyncProperty(anyLogbook, async (voyages) => {
       const forerunnersOf = await storing(voyages);
+      let [countries, newPorts] = [0, 0];
       for (const voyage of voyages) {
-        const { id } = voyage.cruise;
-        const few = visitsOf([voyage, ...(await forerunnersOf(voyage))], now);
-        expect(firstsOf(id, few)).toEqual(firstsOf(id, visitsOf(voyages, now)));
+        const firsts = firstsOf(voyage, await forerunnersOf(voyage));
+        expect(firsts).toEqual(firstsOf(voyage, without(voyages, voyage)));
+        countries += firsts.newCountries.size;
+        newPorts += firsts.newPorts.size;
       }
+      expect(tallyLogbook(voyages, at('2030-01-01T00:00Z'))).toMatchObject({ countries, ports: newPorts });
     }),
     { numRuns: 40 },
   ));

@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { Insights } from '../features/insights/Insights';
+import { useRead } from '../hooks/useRead';
+import { allVoyagesRead } from '../store/commonReads';
+import { useWording } from '../store/device';
+import { spendingRead } from '../store/summaryReads';
 import { Page } from '../ui/Page';
 
 export function InsightsScreen(): ReactElement {
-  return <Page title="Insights" leading="tab" />;
+  const { t } = useWording();
+  const voyages = useRead(allVoyagesRead());
+  const spending = useRead(spendingRead());
+  return (
+    <Page title={t('common.tabs.insights')} leading="tab">
+      {voyages && spending && <Insights voyages={voyages} spending={spending} />}
+    </Page>
+  );
 }

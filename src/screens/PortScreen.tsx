@@ -1,8 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { PortVisits } from '../features/atlas/PortVisits';
+import { useRead } from '../hooks/useRead';
+import { useWording } from '../store/device';
+import { portRecordRead } from '../store/summaryReads';
+import { AbsentPage, Page } from '../ui/Page';
 
-export function PortScreen(_: StaticScreenProps<{ portId: string }>): ReactElement {
-  return <Page title="Port" />;
+export function PortScreen({ route }: StaticScreenProps<{ portId: string }>): ReactElement {
+  const { portName } = useWording();
+  const record = useRead(portRecordRead(route.params.portId));
+  if (!record) return <AbsentPage record={record} />;
+  return (
+    <Page title={portName(record.port)}>
+      <PortVisits record={record} />
+    </Page>
+  );
 }

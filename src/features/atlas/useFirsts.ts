@@ -1,11 +1,15 @@
+import { uniq } from 'es-toolkit/array';
+import { useMemo } from 'react';
+
+import { useRead } from '../../hooks/useRead';
+import { type Firsts, firstsOf } from '../../lib/summary/firsts';
 import type { Voyage } from '../../lib/voyage/voyage';
+import { forerunnersRead } from '../../store/summaryReads';
 
-/** The ids of a cruise's stops that were the first visit to their country or port. */
-export interface Firsts {
-  newCountries: ReadonlySet<string>;
-  newPorts: ReadonlySet<string>;
-}
+export type { Firsts };
 
-export function useFirsts(_voyage: Voyage): Firsts | undefined {
-  return undefined;
+export function useFirsts(voyage: Voyage): Firsts | undefined {
+  const portIds = uniq(voyage.stops.flatMap(({ portId }) => portId ?? []));
+  const forerunners = useRead(forerunnersRead(voyage.cruise.id, portIds));
+  return useMemo(() => forerunners && firstsOf(voyage, forerunners), [voyage, forerunners]);
 }

@@ -17,7 +17,7 @@ export const GREATEST_SCALE = 56_000;
 const LEAST_FITTED_SPAN = 5 / 360;
 const WORLD_MIDDLE: Point = { x: 0.53, y: 0.43 };
 
-export function leastScale({ width }: Size): number {
+function leastScale({ width }: Size): number {
   return width;
 }
 
@@ -89,4 +89,14 @@ export function stillServes(stretch: Viewport, { width, height }: Size, margin: 
   const covers = (shift: number, side: number): boolean =>
     Math.abs(shift) + side / 2 <= (side / 2 + margin) * stretch.scale;
   return stretch.scale < 2 && covers(stretch.x, width) && covers(stretch.y, height);
+}
+
+/** A step from one viewport to another. A place that stands still between the two stands still on the way. */
+export function partWay(from: Viewport, to: Viewport, share: number): Viewport {
+  const between = (start: number, end: number): number => start + (end - start) * share;
+  return {
+    x: between(from.x, to.x),
+    y: between(from.y, to.y),
+    scale: 1 / between(1 / from.scale, 1 / to.scale),
+  };
 }

@@ -1,33 +1,25 @@
-import type { Visit } from './visits';
+import type { Voyage } from '../voyage/voyage';
+import { callsByDate } from './visits';
 
-/** What one cruise added to the logbook, or will add. */
+/** The ids of a cruise's stops that were, or will be, the first call at their country or port. */
 export interface Firsts {
-  /** By stop id. A new country is also a new port. */
-  byStop: ReadonlyMap<string, 'country' | 'port'>;
-  /** Those that count already. */
-  added: { countries: number; ports: number };
-  /** Those of today and of days to come. */
-  ahead: { countries: number; ports: number };
+  newCountries: ReadonlySet<string>;
+  newPorts: ReadonlySet<string>;
 }
 
-/** `visits` come earliest first, and hold at least the earliest visit to each port of the cruise's countries. */
-export function firstsOf(cruiseId: string, visits: readonly Visit[]): Firsts {
-  const byStop = new Map<string, 'country' | 'port'>();
-  const firsts = { byStop, added: { countries: 0, ports: 0 }, ahead: { countries: 0, ports: 0 } };
+/** `others` need hold only the earliest calls at the cruise's ports and countries. */
+export function firstsOf(voyage: Voyage, others: readonly Voyage[]): Firsts {
+  const firsts = { newCountries: new Set<string>(), newPorts: new Set<string>() };
   const ports = new Set<string>();
   const countries = new Set<string>();
-  for (const { port, calls, standing } of visits) {
-    // On a turnaround it is the arriving cruise that reaches the port.
-    const { voyage, stop } = calls[0]!;
-    if (voyage.cruise.id === cruiseId && !ports.has(port.id)) {
-      const isNewCountry = !countries.has(port.countryCode);
-      const count = standing === 'counted' ? firsts.added : firsts.ahead;
-      byStop.set(stop.id, isNewCountry ? 'country' : 'port');
-      count.ports++;
-      if (isNewCountry) count.countries++;
+  for (const call of callsByDate([voyage, ...others])) {
+    const { id, countryCode } = call.port;
+    if (call.voyage === voyage) {
+      if (!ports.has(id)) firsts.newPorts.add(call.stop.id);
+      if (!countries.has(countryCode)) firsts.newCountries.add(call.stop.id);
     }
-    ports.add(port.id);
-    countries.add(port.countryCode);
+    ports.add(id);
+    countries.add(countryCode);
   }
   return firsts;
 }

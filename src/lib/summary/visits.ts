@@ -1,6 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { Port } from '../records/types';
 import { type Day, dayOf } from '../time/days';
 import { type Instant, dayAt, daysInPlay } from '../time/zones';
+import { minutesInPort } from '../voyage/schedule';
 import { type PlacedStop, type Voyage, isCall } from '../voyage/voyage';
 
 /** A stop at a known port, with the cruise that made it. */
@@ -33,8 +36,9 @@ export function inSailingOrder(voyages: readonly Voyage[]): Voyage[] {
     .map(({ voyage }) => voyage);
 }
 
-/** Grouping by day spares sorting thousands of calls, and keeps each day in route order. */
-function callsByDate(voyages: readonly Voyage[]): PortCall[] {
+/** The earliest first. Missed calls and unmatched ports are left out. */
+export function callsByDate(voyages: readonly Voyage[]): PortCall[] {
+  // Grouping by day spares sorting thousands of calls, and keeps each day in route order.
   const byDay = new Map<Day, PortCall[]>();
   for (const voyage of inSailingOrder(voyages)) {
     for (const stop of voyage.stops) {
@@ -48,7 +52,7 @@ function callsByDate(voyages: readonly Voyage[]): PortCall[] {
   return [...byDay.keys()].sort().flatMap((day) => byDay.get(day)!);
 }
 
-/** Every visit, past or planned, the earliest first. Missed calls and unmatched ports make none. */
+/** Every visit, past or planned, the earliest first. */
 export function visitsOf(voyages: readonly Voyage[], now: Instant): Visit[] {
   const inPlay = daysInPlay(now);
   const standingOf = (day: Day, { timezone }: Port): Standing => {
@@ -75,4 +79,15 @@ export function visitsOf(voyages: readonly Voyage[], now: Instant): Visit[] {
     }
   }
   return visits;
+}
+
+/** A turnaround runs from one cruise's arrival to the next one's departure. */
+export function stayOf({ calls }: Pick<Visit, 'calls'>): PlacedStop {
+  const { stop } = calls[0]!;
+  return { ...stop, departure: calls.at(-1)!.stop.departure ?? stop.departure };
+}
+
+/** Visits with a time missing add nothing. */
+export function totalMinutesInPort(visits: readonly Visit[]): number {
+  return sumBy(visits, (visit) => minutesInPort(stayOf(visit)) ?? 0);
 }

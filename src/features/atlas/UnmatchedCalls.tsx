@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { type Voyage, isCall } from '../../lib/voyage/voyage';
+import { useWording } from '../../store/device';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+
+/** Says why imported calls that matched no port are missing from the counts, and leads to the first. */
+export function UnmatchedCalls({ voyages }: { voyages: readonly Voyage[] }): ReactNode {
+  const { t, stopName } = useWording();
+  const navigation = useNavigation();
+  const unmatched = voyages.flatMap(({ stops }) => stops.filter((stop) => !stop.port && isCall(stop)));
+  const [first] = unmatched;
+  return (
+    first && (
+      <Panel flush>
+        <ListRow
+          icon="wrong-location"
+          title={t('atlas.unmatched', { count: unmatched.length })}
+          detail={t('atlas.unmatchedDetail', { name: stopName(first) })}
+          onPress={() => navigation.navigate('Stop', { stopId: first.id })}
+        />
+      </Panel>
+    )
+  );
+}

@@ -1,0 +1,7 @@
+import { clamp } from 'es-toolkit/math';
+import { useWindowDimensions } from 'react-native';
+
+/** For a map above a list: large enough to read, and leaving room to scroll by. */
+export function useMapHeight(): number {
+  return Math.round(clamp(useWindowDimensions().height * 0.37, 200, 420));
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { drawLand } from '../../lib/chart/land';
+import type { Size, Viewport } from '../../lib/chart/viewport';
+import { usePalette } from '../../theme/usePalette';
+
+interface Props {
+  view: Viewport;
+  size: Size;
+  visitedCountries?: ReadonlySet<string>;
+}
+
+/** Goes inside an `Svg` whose background is the sea. */
+export function Land({ view, size, visitedCountries }: Props): ReactElement[] {
+  const { chartLand, chartVisited, chartSea, primary } = usePalette();
+  return drawLand(view, size, visitedCountries).map(
+    ({ transform, point, land, visited, borders, lakes, rivers }, copy) => (
+      <G key={copy} transform={transform}>
+        {land ? <Path d={land} fill={chartLand} /> : null}
+        {visited ? <Path d={visited} fill={chartVisited} /> : null}
+        {borders ? (
+          <Path d={borders} fill="none" stroke={chartSea} strokeWidth={0.8 * point} strokeLinejoin="bevel" />
+        ) : null}
+        {rivers ? (
+          <Path
+            d={rivers}
+            fill="none"
+            stroke={primary}
+            strokeOpacity={0.22}
+            strokeWidth={0.8 * point}
+            strokeLinejoin="bevel"
+          />
+        ) : null}
+        {lakes ? <Path d={lakes} fill={chartSea} /> : null}
+      </G>
+    ),
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useMemo } from 'react';
+
+import type { Money } from '../../lib/money/totals';
+import { historyOf } from '../../lib/summary/history';
+import type { Voyage } from '../../lib/voyage/voyage';
+import { useWording } from '../../store/device';
+import { AppText } from '../../ui/AppText';
+import { Readouts } from '../../ui/Readouts';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Column } from '../../ui/layout';
+import { Scroller } from '../../ui/scrolling';
+import { FirstCruiseSlate } from '../atlas/FirstCruiseSlate';
+import { useTally } from '../atlas/useTally';
+import { CruisingHistory } from './CruisingHistory';
+import { Spending } from './Spending';
+import { YearBars } from './YearBars';
+
+interface Props {
+  voyages: readonly Voyage[];
+  spending: readonly Money[];
+}
+
+export function Insights({ voyages, spending }: Props): ReactElement {
+  const { t, number } = useWording();
+  const tally = useTally(voyages);
+  const history = useMemo(() => historyOf(tally), [tally]);
+  return (
+    <Scroller>
+      <Column>
+        <Readouts
+          items={[
+            { label: t('insights.cruises'), value: number(tally.cruises) },
+            { label: t('insights.nightsAboard'), value: number(tally.nights) },
+          ]}
+        />
+        <Readouts
+          items={[
+            { label: t('insights.seaDays'), value: number(tally.seaDays) },
+            { label: t('atlas.ports'), value: number(tally.ports) },
+            { label: t('atlas.countries'), value: number(tally.countries) },
+          ]}
+        />
+      </Column>
+      {history ? (
+        <>
+          <SectionTitle title={t('insights.byYear')} />
+          <YearBars years={tally.years} />
+          <Spending totals={spending} />
+          <CruisingHistory history={history} />
+          <AppText kind="caption" tone="muted">
+            {t('insights.counting')}
+          </AppText>
+        </>
+      ) : (
+        <>
+          <FirstCruiseSlate
+            icon="insights"
+            title={t('insights.empty.title')}
+            message={t(voyages.length ? 'insights.empty.booked' : 'insights.empty.message')}
+          />
+          {spending.length > 0 && <Spending totals={spending} />}
+        </>
+      )}
+    </Scroller>
+  );
+}

@@ -1,0 +1,3 @@
+import type { TileMapComponent } from './tileMapTypes';
+
+export const TileMap: TileMapComponent = null;

@@ -10,6 +10,8 @@ const antarcticZone = ({ lon }: Position): string =>
 /** The zone at a position, if it is one of the country's. Off the coast or at a border it may not be. */
 export function zoneAt(position: Position, countryCode: string): string | undefined {
   if (countryCode === 'AQ') return antarcticZone(position);
+  // The boundaries give Jan Mayen the mainland's name for the same clock.
+  if (countryCode === 'SJ') return 'Arctic/Longyearbyen';
   const zones = tz.zonesForCountry(countryCode) ?? [];
   return find(position.lat, position.lon).find((zone) => zones.includes(zone));
 }

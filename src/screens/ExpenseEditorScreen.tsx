@@ -1,10 +1,18 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { ExpenseEditor } from '../features/expenses/ExpenseEditor';
+import { useReadOnce } from '../hooks/useRead';
+import { recordRead, voyageRead } from '../store/commonReads';
+import { AbsentPage } from '../ui/Page';
 
-export function ExpenseEditorScreen(
-  _: StaticScreenProps<{ cruiseId: string; expenseId?: string }>,
-): ReactElement {
-  return <Page title="ExpenseEditor" />;
+export function ExpenseEditorScreen({
+  route,
+}: StaticScreenProps<{ cruiseId: string; expenseId?: string }>): ReactElement {
+  const { cruiseId = '', expenseId } = route.params ?? {};
+  const voyage = useReadOnce(voyageRead(cruiseId));
+  const expense = useReadOnce(recordRead('expense', expenseId));
+  if (voyage === undefined || expense === undefined) return <AbsentPage record={undefined} leading="close" />;
+  if (!voyage || (expenseId && !expense)) return <AbsentPage record={null} leading="close" />;
+  return <ExpenseEditor voyage={voyage} expense={expense} />;
 }

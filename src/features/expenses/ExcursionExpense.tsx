@@ -1,7 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useRead } from '../../hooks/useRead';
 import type { Excursion } from '../../lib/records/types';
+import { newId } from '../../services/device/ids';
+import { addExcursionExpense } from '../../services/expenses/expenses';
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { useWording } from '../../store/device';
+import { excursionExpenseRead } from '../../store/expenseReads';
+import { ActionButton } from '../../ui/ActionButton';
+import { attempt } from '../../ui/toasts';
 
-export function ExcursionExpense(_: { excursion: Excursion }): ReactNode {
-  return null;
+/** Turns an excursion's cost into an expense, and from then on leads to it. */
+export function ExcursionExpense({ excursion }: { excursion: Excursion }): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const expense = useRead(excursionExpenseRead(excursion.id));
+
+  if (expense) {
+    const open = (): void =>
+      navigation.navigate('ExpenseEditor', { cruiseId: expense.cruiseId, expenseId: expense.id });
+    return <ActionButton look="text" icon="check" label={t('expenses.addedAsExpense')} onPress={open} />;
+  }
+  if (excursion.cost === null) return null;
+  return (
+    <ActionButton
+      look="text"
+      icon="add"
+      label={t('expenses.addAsExpense')}
+      onPress={() => attempt(() => addExcursionExpense(appLogbook(), excursion, newId()))}
+    />
+  );
 }

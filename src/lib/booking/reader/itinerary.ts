@@ -32,13 +32,11 @@ function stepCost(before: Row, row: Row, adjacent: boolean): number {
 function heaviestRun(rows: Row[]): Row[] {
   const runs: { row: Row; weight: number; before?: (typeof runs)[number] }[] = [];
   for (const row of rows) {
-    const extended = runs
-      .slice(-ROWS_TO_LOOK_BACK)
-      .map((before) => ({
-        row,
-        before,
-        weight: before.weight - stepCost(before.row, row, before === runs.at(-1)),
-      }));
+    const extended = runs.slice(-ROWS_TO_LOOK_BACK).map((before) => ({
+      row,
+      before,
+      weight: before.weight - stepCost(before.row, row, before === runs.at(-1)),
+    }));
     const best = maxBy([{ row, weight: 0 }, ...extended], ({ weight }) => weight)!;
     runs.push({ ...best, weight: best.weight + weightOf(row) });
   }

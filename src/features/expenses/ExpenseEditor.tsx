@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+
+import { useEditor } from '../../hooks/useEditor';
+import { type ExpenseForm, checkExpenseForm, likelyExpenseDay } from '../../lib/money/expenseForm';
+import { expenseCategories } from '../../lib/records/schemas';
+import type { Expense } from '../../lib/records/types';
+import type { Voyage } from '../../lib/voyage/voyage';
+import { newId } from '../../services/device/ids';
+import { saveExpense } from '../../services/expenses/expenses';
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { currentMoment, currentWording, useWording } from '../../store/device';
+import { ActionButton } from '../../ui/ActionButton';
+import { AppText } from '../../ui/AppText';
+import { Panel } from '../../ui/Panel';
+import { Pill } from '../../ui/Pill';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { DayField } from '../../ui/fields/DayField';
+import { TextField } from '../../ui/fields/TextField';
+import { Column, Row } from '../../ui/layout';
+import { Scroller } from '../../ui/scrolling';
+import { askToConfirm } from '../../ui/sheets/questions';
+import { attempt } from '../../ui/toasts';
+import { EditorPage } from '../drafts/EditorPage';
+import { MoneyField } from '../money/MoneyField';
+import { categoryIcons } from './categoryIcons';
+
+function blankForm(voyage: Voyage): ExpenseForm {
+  const { id: cruiseId, budgetCurrency: currency } = voyage.cruise;
+  const date = likelyExpenseDay(voyage, currentMoment());
+  return {
+    id: newId(),
+    cruiseId,
+    date,
+    category: 'onboard',
+    amount: '',
+    currency,
+    isRefund: false,
+    note: '',
+  };
+}
+
+function formOf({ id, cruiseId, date, category, amount, currency, note }: Expense): ExpenseForm {
+  const typed = currentWording().typedAmount(amount.replace('-', ''), currency);
+  return { id, cruiseId, date, category, amount: typed, currency, isRefund: Number(amount) < 0, note };
+}
+
+export function ExpenseEditor({
+  voyage,
+  expense,
+}: {
+  voyage: Voyage;
+  expense: Expense | null;
+}): ReactElement {
+  const { t, locale } = useWording();
+  const editor = useEditor<ExpenseForm>({
+    title: expense ? 'expenses.edit' : 'expenses.new',
+    initial: () => (expense ? formOf(expense) : blankForm(voyage)),
+    async save(form) {
+      const { value, faults } = checkExpenseForm(form, locale.decimalMark);
+      return faults ? { faults } : saveExpense(appLogbook(), value);
+    },
+  });
+  const { value, change, faults } = editor;
+
+  async function remove(): Promise<void> {
+    const question = { title: t('expenses.deleteTitle'), action: t('common.delete'), destructive: true };
+    if (!(await askToConfirm(question))) return;
+    if (await attempt(() => appLogbook().write({ remove: { expense: [value.id] } }))) editor.close();
+  }
+
+  return (
+    <EditorPage editor={editor}>
+      <Scroller>
+        <MoneyField
+          label={t('expenses.amount')}
+          autoFocus={!expense}
+          value={value.amount}
+          fault={faults.amount}
+          onChangeText={(amount) => change({ amount })}
+          currency={value.currency}
+          // Naming the amount clears its fault, which may have been about the currency.
+          onChangeCurrency={(currency) => change(({ amount }) => ({ amount, currency }))}
+        />
+        <Column space="none">
+          <AppText kind="label" tone="muted" aria-hidden>
+            {t('expenses.category')}
+          </AppText>
+          <Row wrap role="radiogroup" aria-label={t('expenses.category')} style={{ rowGap: 0 }}>
+            {expenseCategories.map((category) => (
+              <Pill
+                key={category}
+                icon={categoryIcons[category]}
+                label={t(`expenses.categories.${category}`)}
+                selected={category === value.category}
+                onPress={() => change({ category })}
+              />
+            ))}
+          </Row>
+        </Column>
+        <TextField
+          label={t('expenses.note')}
+          value={value.note}
+          fault={faults.note}
+          onChangeText={(note) => change({ note })}
+        />
+        <DayField
+          label={t('expenses.date')}
+          value={value.date}
+          fault={faults.date}
+          onChange={(date) => change({ date })}
+        />
+        <Panel flush>
+          <SwitchRow
+            title={t('expenses.refund')}
+            detail={t('expenses.refundDetail')}
+            value={value.isRefund}
+            onChange={(isRefund) => change({ isRefund })}
+          />
+        </Panel>
+        {expense && (
+          <ActionButton look="danger" icon="delete-outline" label={t('expenses.delete')} onPress={remove} />
+        )}
+      </Scroller>
+    </EditorPage>
+  );
+}

@@ -1,0 +1,3 @@
+import type { DeviceCalendar } from './calendar';
+
+export const deviceCalendar: DeviceCalendar | null = null;

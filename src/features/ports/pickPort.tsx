@@ -1,4 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
 import type { Port } from '../../lib/records/types';
+import { currentWording } from '../../store/device';
+import { knownPortsRead } from '../../store/knownPorts';
+import { readCache } from '../../store/readCache';
+import { showSheet } from '../../ui/sheets/sheetStack';
+import { PortSearch } from './PortSearch';
+import { addOwnPort, editOwnPort } from './ownPortSheet';
 
 export interface PortQuestion {
   /** What the search starts with. */
@@ -7,7 +16,19 @@ export interface PortQuestion {
   near?: Port;
 }
 
+function PortPicker(props: PortQuestion & { onPick: (port: Port) => void }): ReactElement | null {
+  // A sheet belongs to no screen, which `useRead` needs.
+  const known = useQuery({ ...knownPortsRead(), throwOnError: true }, readCache).data;
+  async function addOwn(name: string): Promise<void> {
+    const port = await addOwnPort(name, props.near);
+    if (port) props.onPick(port);
+  }
+  return known ? <PortSearch {...props} known={known} onAddOwn={addOwn} onEditOwn={editOwnPort} /> : null;
+}
+
 /** The port picker as a sheet. A port of the user's own is stored by the time that it is given. */
-export async function pickPort(_question: PortQuestion): Promise<Port | undefined> {
-  return undefined;
+export function pickPort(question: PortQuestion): Promise<Port | undefined> {
+  return showSheet<Port>({ title: currentWording().t('itinerary.picker.title'), tall: true }, (close) => (
+    <PortPicker {...question} onPick={close} />
+  ));
 }

@@ -1,5 +1,6 @@
-import rows from '../../ports/catalogue.generated.json';
-import type { Port } from '../../records/types';
+import { namesEqualTo } from '../../ports/nameIndex';
+import { nameKinds, ranks } from '../../ports/place';
+import { keysOf, wordsOf } from '../../ports/words';
 import { foldText } from '../../text/fold';
 import { readTypedClock } from '../../time/typedClock';
 import type { Mention } from './dates';
@@ -20,6 +21,7 @@ export interface Tokens {
   countBefore: Uint16Array;
 }
 
+const MAX_LOOKUPS = 400;
 const CLOCK =
   /(?<![a-z\d]|\d[.,:])(?:\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\b\.?|uhr|h\b)|\d\d?[:.]\d\d(?::00)?(?!\d)|(?:[01]\d|2[0-3])(?:00|15|30|45|59)(?!\d)|\d\d?(?= ?(?:-|bis) ?\d\d? uhr)|(?:12 )?noon|midnight|mitternacht)/gi;
 const ASIDES = words(ASIDE, 'g');
@@ -54,15 +56,19 @@ export function nameParts(name: string): string[] {
     .filter(Boolean);
 }
 
-const portNames = new Set(
-  (rows as Port[]).flatMap(({ name, nameDe }) => nameParts(`${name},${nameDe ?? ''}`)),
-);
+/** Small towns and cut-short names don't count: too many of them are ordinary words. */
+function isKnownPort(name: string): boolean {
+  return nameParts(name)
+    .flatMap((part) => keysOf(wordsOf(part)).flatMap(namesEqualTo))
+    .some(({ kind, place }) => kind !== nameKinds.part && place.rank >= ranks.city);
+}
 
-function placeToken(name: string): Pick<Token, 'kind' | 'text'> | null {
+function placeToken(name: string, known: Map<string, boolean>): Pick<Token, 'kind' | 'text'> | null {
   if (HEADING.test(name)) return null;
   const [opens, closes] = [name.includes('('), name.includes(')')];
   const text = opens === closes ? name : opens ? name.slice(0, name.indexOf(' (')) : name.replace(')', '');
-  return { kind: nameParts(text).some((part) => portNames.has(part)) ? 'port' : 'place', text };
+  if (!known.has(text) && known.size < MAX_LOOKUPS) known.set(text, isKnownPort(text));
+  return { kind: known.get(text) ? 'port' : 'place', text };
 }
 
 function clockToken(page: Page, written: string, at: number): Pick<Token, 'kind' | 'text'> | null {
@@ -101,7 +107,8 @@ export function findTokens(page: Page, dates: Mention[]): Tokens {
   take(SEA, (text) => ({ kind: 'sea', text }));
   take(CLOCK, (text, at) => clockToken(page, text, at));
   take(FILLER, () => null);
-  take(NAME, placeToken);
+  const known = new Map<string, boolean>();
+  take(NAME, (text) => placeToken(text, known));
   tokens.sort((a, b) => a.at - b.at);
   const countBefore = new Uint16Array(page.text.length + 1);
   tokens.forEach(({ at }, index) =>

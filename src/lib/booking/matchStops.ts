@@ -1,0 +1,40 @@
+import { type SearchOptions, matchPort } from '../ports/search';
+import type { Port } from '../records/types';
+import type { ProposedStop } from '../voyage/proposal';
+import type { BookedStop } from './booking';
+
+export interface MatchedStop {
+  stop: ProposedStop;
+  port: Port | null;
+}
+
+/** Each port is looked for near the one before, which tells Sydney in Nova Scotia from Sydney in Australia. */
+export function matchStops(stops: readonly BookedStop[], options: SearchOptions): MatchedStop[] {
+  const plainMatches = stops.map(({ kind, portName }) =>
+    kind === 'port' && portName ? matchPort(portName, options) : null,
+  );
+  // The first port has none before it, so it is looked for near the first other that is certain.
+  let near = plainMatches
+    .slice(1)
+    .find((match) => match?.sure && match.port?.id !== plainMatches[0]?.port?.id)?.port;
+
+  return stops.map(({ kind, portName, dayDate, arrival, departure }) => {
+    if (kind === 'sea' || !portName) {
+      return {
+        port: null,
+        stop: { kind: 'sea', portId: null, label: null, dayDate, arrival: null, departure: null },
+      };
+    }
+    const { port, sure } = matchPort(portName, { ...options, near });
+    if (sure) near = port;
+    const stop = {
+      kind,
+      portId: port?.id ?? null,
+      label: port ? null : portName,
+      dayDate,
+      arrival,
+      departure,
+    };
+    return { port, stop: port && !sure ? { ...stop, doubtful: portName } : stop };
+  });
+}

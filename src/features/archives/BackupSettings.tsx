@@ -1,5 +1,56 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function BackupSettings(): ReactNode {
-  return null;
+import { dayAt, wallTimeAt } from '../../lib/time/zones';
+import { exportLogbook } from '../../services/archives/exportArchives';
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { currentMoment, useMoment, useWording } from '../../store/device';
+import { usePreferences } from '../../store/preferences';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { ExportedFiles } from './ExportedFiles';
+import { OutgoingStatus } from './OutgoingStatus';
+import { pickImport } from './importSession';
+import { useOutgoingFiles } from './useOutgoingFiles';
+
+function noteExport(): void {
+  usePreferences.setState({ lastExportAt: new Date(currentMoment().now).toISOString() });
+}
+
+export function BackupSettings(): ReactElement {
+  const { t, day, clock } = useWording();
+  const navigation = useNavigation();
+  const { now, phoneZone } = useMoment();
+  const lastExportAt = usePreferences((preferences) => preferences.lastExportAt);
+  const outgoing = useOutgoingFiles('logbook', noteExport);
+  const last = lastExportAt && wallTimeAt(Date.parse(lastExportAt), phoneZone);
+
+  return (
+    <>
+      <SectionTitle title={t('files.backup')} />
+      <Panel flush>
+        <ListRow
+          icon="file-upload"
+          title={t('files.export.title')}
+          detail={
+            last ? t('files.export.last', { day: day(last), time: clock(last) }) : t('files.export.never')
+          }
+          trailing={null}
+          onPress={() =>
+            outgoing.write((outbox, job) => exportLogbook(appLogbook(), outbox, dayAt(now, phoneZone), job))
+          }
+        />
+        <ListRow
+          icon="file-download"
+          title={t('files.import.open')}
+          detail={t('files.import.openDetail')}
+          trailing={null}
+          onPress={async () => (await pickImport()) && navigation.navigate('ImportPreview')}
+        />
+      </Panel>
+      <OutgoingStatus outgoing={outgoing} />
+      <ExportedFiles outgoing={outgoing} />
+    </>
+  );
 }

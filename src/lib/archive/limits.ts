@@ -12,3 +12,13 @@ export const READ_LIMITS = {
 export function inMegabytes(bytes: number): number {
   return Math.round(bytes / MB);
 }
+
+/** What the writer puts in one file: well inside what the reader accepts and what a ZIP without ZIP64 holds. */
+export const PART_CAPACITY = {
+  bytes: 4_000 * MB,
+  manifestBytes: 96 * MB,
+  /** Zipping a folder again on macOS doubles its entries, which must still number fewer than 65,535. */
+  photos: 30_000,
+};
+
+export type PartCapacity = typeof PART_CAPACITY;

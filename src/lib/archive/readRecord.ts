@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { checkRecord } from '../records/check';
 import { recordSchemas } from '../records/schemas';
 import type { RecordFields, RecordInput, RecordType } from '../records/types';
+import { doubtfulAmountOf } from './doubtfulAmounts';
 import { type Place, type Written, fieldFault, reasonOf } from './fieldFaults';
 import { cruiseLists } from './manifest';
 
@@ -44,7 +45,11 @@ export function readRecord<T extends RecordType>(
     input[name] = inFieldsType(name in derived ? derived[name] : written[name], field);
   }
   const checked = checkRecord(type, input as RecordInput<T>);
-  if (!checked.faults) return checked.value;
-  const [field = '', fault] = Object.entries(checked.faults)[0] ?? [];
-  throw fieldFault(place, field, written[field], reasonOf(fault));
+  if (checked.faults) {
+    const [field = '', fault] = Object.entries(checked.faults)[0] ?? [];
+    throw fieldFault(place, field, written[field], reasonOf(fault));
+  }
+  const doubtful = doubtfulAmountOf(type, checked.value);
+  if (doubtful) throw fieldFault(place, doubtful.field, written[doubtful.field], 'amountAmbiguous');
+  return checked.value;
 }

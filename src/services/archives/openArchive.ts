@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { shortened } from '../../lib/archive/fieldFaults';
@@ -6,7 +7,7 @@ import { MANIFEST_NAME, type Manifest } from '../../lib/archive/manifest';
 import { readManifest } from '../../lib/archive/readManifest';
 import { Fault } from '../../lib/fault';
 import type { ByteSource, ZipEntry } from './zip/layout';
-import { readEntry, requireReadable } from './zip/readEntry';
+import { damagedEntry, readEntry, readHeaderName, requireReadable } from './zip/readEntry';
 import { readIndex } from './zip/readIndex';
 
 /** A file whose manifest and index have been checked. */
@@ -44,6 +45,14 @@ function findManifestName(names: string[]): string {
   return first;
 }
 
+/** No checksum covers the index, where a damaged name would pass for a photo that was never packed. */
+async function requireIntactNames(source: ByteSource, entries: ZipEntry[]): Promise<void> {
+  for (const entry of entries) {
+    const name = await readHeaderName(source, entry);
+    if (comparable(name) !== comparable(entry.name)) throw damagedEntry(name);
+  }
+}
+
 async function openZip(source: ByteSource): Promise<Archive> {
   const index = await readIndex(source);
   const names = index.map(({ name }) => comparable(name));
@@ -55,13 +64,12 @@ async function openZip(source: ByteSource): Promise<Archive> {
   const folder = manifestName.slice(0, -MANIFEST_NAME.length);
   const photos = [...photoNames].flatMap(([id, name]) => {
     const entry = entries.get(folder + comparable(name));
-    return entry?.size ? [{ id, entry: checked(entry, READ_LIMITS.photoBytes) }] : [];
+    return entry && (entry.size || entry.crc) ? [{ id, entry: checked(entry, READ_LIMITS.photoBytes) }] : [];
   });
-  requireWithin(
-    READ_LIMITS.allPhotoBytes,
-    'photos/',
-    sumBy(photos, ({ entry }) => entry.size),
-  );
+  const listed = photos.map(({ entry }) => entry);
+  const photoBytes = sumBy(listed, ({ size }) => size);
+  requireWithin(READ_LIMITS.allPhotoBytes, 'photos/', photoBytes);
+  if (photos.length < photoNames.size) await requireIntactNames(source, difference(index, listed));
   return {
     ...manifest,
     photoFiles: new Map(photos.map(({ id, entry }) => [id, () => readEntry(source, entry)])),

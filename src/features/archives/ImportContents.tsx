@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWording } from '../../store/device';
+import { gap } from '../../theme/metrics';
+import { ActionButton } from '../../ui/ActionButton';
+import { AppText } from '../../ui/AppText';
+import { Notice } from '../../ui/Notice';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Column } from '../../ui/layout';
+import { LongList } from '../../ui/scrolling';
+import { CruiseContents, countsIn } from './CruiseContents';
+import { type ReadyImport, pickImport } from './importSession';
+
+/** What a file holds, under any warnings about it. */
+export function ImportContents({ pending, preview }: ReadyImport): ReactElement {
+  const { t } = useWording();
+  const isExport = pending.kind === 'logbook';
+  const header = (
+    <Column style={styles.header}>
+      {!isExport && preview.cruises[0]?.isInLogbook && (
+        <Notice tone="now" message={t('files.import.again')} />
+      )}
+      {pending.missingPart !== null && (
+        <Notice tone="now" message={t('files.faults.partMissing', { number: pending.missingPart })}>
+          <ActionButton look="outlined" label={t('files.import.chooseParts')} onPress={pickImport} />
+        </Notice>
+      )}
+      {preview.missingPhotos > 0 && (
+        <Notice tone="now" message={t('files.import.missingPhotos', { count: preview.missingPhotos })} />
+      )}
+      {isExport && <SectionTitle title={t('common.cruises', { count: preview.cruises.length })} />}
+      {preview.cruises.length > 1 && (
+        <AppText kind="caption" tone="muted">
+          {countsIn(pending.contents, t)}
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <LongList
+      data={preview.cruises}
+      keyExtractor={({ cruise }) => cruise.id}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <CruiseContents
+          contents={item.contents}
+          note={isExport && item.isInLogbook ? t('files.import.inLogbook') : undefined}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: gap.s } });

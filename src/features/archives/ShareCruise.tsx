@@ -1,0 +1,61 @@
+import { xor } from 'es-toolkit/array';
+import { type ReactElement, useState } from 'react';
+
+import type { Contents } from '../../lib/archive/contents';
+import { type PrivateTopic, holdsTopic, leaveOut, privateTopics } from '../../lib/archive/sharing';
+import { exportCruise } from '../../services/archives/exportArchives';
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { useWording } from '../../store/device';
+import { ActionButton } from '../../ui/ActionButton';
+import { Panel } from '../../ui/Panel';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { PageFoot, Scroller } from '../../ui/scrolling';
+import { CruiseContents } from './CruiseContents';
+import { OutgoingStatus } from './OutgoingStatus';
+import { useOutgoingFiles } from './useOutgoingFiles';
+
+export function ShareCruise({ cruiseId, contents }: { cruiseId: string; contents: Contents }): ReactElement {
+  const { t } = useWording();
+  const [leftOut, setLeftOut] = useState<PrivateTopic[]>([]);
+  const outgoing = useOutgoingFiles('cruise');
+  const isWriting = outgoing.state.phase === 'writing';
+  const topics = privateTopics.filter((topic) => holdsTopic(contents, topic));
+
+  return (
+    <>
+      <Scroller>
+        <CruiseContents contents={leaveOut(contents, leftOut)} />
+        {topics.length > 0 && (
+          <>
+            <SectionTitle title={t('files.share.include')} />
+            <Panel flush>
+              {topics.map((topic) => (
+                <SwitchRow
+                  key={topic}
+                  title={t(`files.share.${topic}`)}
+                  detail={t(`files.share.${topic}Detail`, { cabin: contents.cruise[0]?.cabin ?? '' })}
+                  value={!leftOut.includes(topic)}
+                  disabled={isWriting}
+                  onChange={() => setLeftOut((before) => xor(before, [topic]))}
+                />
+              ))}
+            </Panel>
+          </>
+        )}
+      </Scroller>
+      <PageFoot>
+        <OutgoingStatus outgoing={outgoing} />
+        {!isWriting && (
+          <ActionButton
+            icon="ios-share"
+            label={t('files.share.action')}
+            onPress={() =>
+              outgoing.write((outbox, job) => exportCruise(appLogbook(), outbox, { cruiseId, leftOut }, job))
+            }
+          />
+        )}
+      </PageFoot>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { recordTypes } from '../records/types';
+import { type Contents, mapContents, referencesOf } from './contents';
+
+/** A copy under new ids. Ports keep theirs, so that a place stays one place. */
+export function withNewIds(contents: Contents, newId: () => string): Contents {
+  const oldIds = recordTypes.flatMap((type) => (type === 'port' ? [] : contents[type].map(({ id }) => id)));
+  // The new ids sort as the old did, since ids settle the order of records that tie.
+  const newIds = oldIds.map(() => newId()).sort();
+  const renamed = new Map(oldIds.sort().map((id, index) => [id, newIds[index]!]));
+  return mapContents(contents, (records, type) =>
+    type === 'port'
+      ? records
+      : records.map((record) => ({
+          ...record,
+          id: renamed.get(record.id)!,
+          ...Object.fromEntries(referencesOf(type, record).map((to) => [to.field, renamed.get(to.parentId)])),
+        })),
+  );
+}

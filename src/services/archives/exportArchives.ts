@@ -1,0 +1,47 @@
+import { cruiseFileName, exportFileName } from '../../lib/archive/fileNames';
+import { PART_CAPACITY, type PartCapacity } from '../../lib/archive/limits';
+import { type PrivateTopic, leaveOut } from '../../lib/archive/sharing';
+import { Fault } from '../../lib/fault';
+import type { Day } from '../../lib/time/days';
+import type { Logbook } from '../logbook/logbook';
+import type { Job } from './job';
+import { readCruiseContents, readLogbookContents } from './readContents';
+import type { Outbox } from './fileTransfer';
+import { type Exported, writeArchives } from './writeArchives';
+
+interface ExportJob extends Job {
+  capacity?: PartCapacity;
+}
+
+export async function exportLogbook(
+  logbook: Logbook,
+  outbox: Outbox,
+  today: Day,
+  { capacity = PART_CAPACITY, ...job }: ExportJob,
+): Promise<Exported> {
+  const contents = await logbook.read(readLogbookContents);
+  if (!contents.cruise.length && !contents.port.length) throw new Fault('files.faults.nothingToExport');
+  return writeArchives(
+    { kind: 'logbook', contents, capacity, nameOf: (part) => exportFileName(today, part) },
+    logbook.files,
+    outbox,
+    job,
+  );
+}
+
+export async function exportCruise(
+  logbook: Logbook,
+  outbox: Outbox,
+  { cruiseId, leftOut = [] }: { cruiseId: string; leftOut?: readonly PrivateTopic[] },
+  { capacity = PART_CAPACITY, ...job }: ExportJob,
+): Promise<Exported> {
+  const contents = leaveOut(await logbook.read((db) => readCruiseContents(db, cruiseId)), leftOut);
+  const [cruise] = contents.cruise;
+  if (!cruise) throw new Fault('common.gone');
+  return writeArchives(
+    { kind: 'cruise', contents, capacity, nameOf: () => cruiseFileName(cruise.name) },
+    logbook.files,
+    outbox,
+    job,
+  );
+}

@@ -1,0 +1,106 @@
+import { type Contents, mapContents } from '../../lib/archive/contents';
+import { shortened } from '../../lib/archive/fieldFaults';
+import { withinCruiseDates } from '../../lib/archive/fitStops';
+import { withNewIds } from '../../lib/archive/newIds';
+import { Fault } from '../../lib/fault';
+import { photoPath } from '../../lib/records/photoPaths';
+import { type RecordType, cruiseIdOf, recordTypes } from '../../lib/records/types';
+import { type Database, selectValues } from '../db/database';
+import { selectByIds, selectRecords, tableOf } from '../db/records';
+import type { Change } from '../logbook/change';
+import type { PendingImport } from './openImport';
+
+interface StagedImport extends PendingImport {
+  /** The photo files that were unpacked, by the photo's id in the archive. */
+  staged: ReadonlyMap<string, string>;
+  newId(): string;
+}
+
+interface ImportChange extends Change {
+  put: Contents;
+}
+
+type Plan = (db: Database, incoming: StagedImport) => Promise<ImportChange>;
+
+/** A photo with no file gets a fresh name too, so that it shows a placeholder and never another's picture. */
+function withFiles(contents: Contents, files: StagedImport['staged'], newId: () => string): Contents {
+  const photo = contents.photo.map((record) => ({
+    ...record,
+    localUri: files.get(record.id) ?? photoPath(newId()),
+  }));
+  return { ...contents, photo };
+}
+
+/** The cruise of each stored record, by id. */
+async function storedIds(db: Database, type: RecordType): Promise<Map<string, string | null>> {
+  const cruise = type === 'port' ? 'NULL' : type === 'cruise' ? 'id' : 'cruiseId';
+  const rows = await selectValues<string>(
+    db,
+    `SELECT id || ' ' || ifnull(${cruise}, '') AS value FROM ${tableOf[type]}`,
+  );
+  return new Map(
+    rows.map((row) => {
+      const [id = '', cruiseId] = row.split(' ');
+      return [id, cruiseId || null];
+    }),
+  );
+}
+
+async function newPorts(db: Database, ports: Contents['port']): Promise<Contents['port']> {
+  const stored = await storedIds(db, 'port');
+  return ports.filter(({ id }) => !stored.has(id));
+}
+
+const copy: Plan = async (db, { contents, staged, newId }) => ({
+  put: { ...withNewIds(withFiles(contents, staged, newId), newId), port: await newPorts(db, contents.port) },
+});
+
+/** The records whose ids are not alive. An id that here means another record would be lost without a word. */
+async function absentRecords(db: Database, contents: Contents): Promise<Contents> {
+  const alive = new Map<string, string>();
+  for (const type of recordTypes) {
+    if (type === 'port') continue;
+    for (const [id, cruiseId] of await storedIds(db, type)) alive.set(id, `${type} ${cruiseId}`);
+  }
+  const port = await newPorts(db, contents.port);
+  return mapContents(contents, (records, type) =>
+    type === 'port'
+      ? port
+      : records.filter((record) => {
+          const cruiseId = cruiseIdOf(type, record);
+          if (!alive.has(record.id)) return true;
+          if (alive.get(record.id) === `${type} ${cruiseId}`) return false;
+          const name = contents.cruise.find(({ id }) => id === cruiseId)?.name ?? '';
+          throw new Fault('files.faults.idTaken', { within: shortened(name), id: record.id });
+        }),
+  );
+}
+
+const merge: Plan = async (db, { contents, photoFiles, staged, newId }) => {
+  const absent = withFiles(await absentRecords(db, contents), staged, newId);
+  if (absent.photo.some(({ id }) => photoFiles.has(id) && !staged.has(id))) {
+    throw new Fault('files.faults.changedMeanwhile');
+  }
+  const mended = (await selectByIds(db, 'photo', [...staged.keys()])).map((photo) => ({
+    ...photo,
+    localUri: staged.get(photo.id)!,
+  }));
+  const stop = withinCruiseDates(absent.stop, await selectRecords(db, 'cruise'));
+  return { put: { ...absent, stop, photo: [...absent.photo, ...mended] } };
+};
+
+const replace: Plan = async (db, { contents, staged, newId }) => {
+  // A picture that the archive lacks and this device has is kept.
+  const fileless = contents.photo.flatMap(({ id }) => (staged.has(id) ? [] : id));
+  const kept = (await selectByIds(db, 'photo', fileless)).map(({ id, localUri }) => [id, localUri] as const);
+  const remove: Partial<Record<RecordType, string[]>> = {};
+  for (const type of recordTypes) {
+    const incoming = new Set(contents[type].map(({ id }) => id));
+    remove[type] = [...(await storedIds(db, type)).keys()].filter((id) => !incoming.has(id));
+  }
+  return { put: withFiles(contents, new Map([...staged, ...kept]), newId), remove };
+};
+
+/** `copy` is for a cruise file, the others for an export. */
+export const importPlans = { copy, merge, replace };
+export type ImportMode = keyof typeof importPlans;

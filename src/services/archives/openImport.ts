@@ -1,0 +1,45 @@
+import { uniqBy } from 'es-toolkit/array';
+
+import { type AnyRecord, contentsFrom } from '../../lib/archive/contents';
+import { Fault } from '../../lib/fault';
+import { type Archive, openArchive } from './openArchive';
+import type { ByteSource } from './zip/layout';
+
+/** One file, or the parts of one export, checked and ready to preview. */
+export interface PendingImport extends Omit<Archive, 'part'> {
+  /** The first part of the export that is not among the files. */
+  missingPart: number | null;
+}
+
+function firstMissingPart(parts: NonNullable<Archive['part']>[]): number | null {
+  for (let number = 1; ; number++) {
+    const part = parts.find((candidate) => candidate.number === number);
+    if (!part) return number;
+    if (part.isLast) return null;
+  }
+}
+
+export async function openImport(sources: readonly ByteSource[]): Promise<PendingImport> {
+  const archives: Archive[] = [];
+  for (const source of sources) archives.push(await openArchive(source));
+  const [first] = archives;
+  if (!first) throw new Fault('files.faults.empty');
+  if (archives.length === 1 && !first.part) return { ...first, missingPart: null };
+
+  const parts = archives.map(({ kind, part }) => {
+    if (kind === 'logbook' && part && part.exportId === first.part?.exportId) return part;
+    throw new Fault('files.faults.mixedFiles');
+  });
+  return {
+    kind: 'logbook',
+    // A cruise that spans two parts is listed in both.
+    contents: contentsFrom((type) =>
+      uniqBy(
+        archives.flatMap(({ contents }): AnyRecord[] => contents[type]),
+        ({ id }) => id,
+      ),
+    ),
+    photoFiles: new Map(archives.flatMap(({ photoFiles }) => [...photoFiles])),
+    missingPart: firstMissingPart(parts),
+  };
+}

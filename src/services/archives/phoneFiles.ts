@@ -1,0 +1,90 @@
+import { delay } from 'es-toolkit/promise';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { shareAsync } from 'expo-sharing';
+
+import { Fault, isDiskFull } from '../../lib/fault';
+import { newId } from '../device/ids';
+import type { FileInProgress, IncomingFile } from './fileTransfer';
+
+const BUSY_MS = 50;
+/** Where iOS puts the copies that it makes for the app, which the app must clear away. */
+const SYSTEM_COPY = /^file:.*\/(Documents\/Inbox|Caches\/DocumentPicker)\/[^/]+$/;
+
+let lastBreath = 0;
+
+/** File handles are synchronous, so without a pause neither progress nor Cancel would get a turn. */
+async function breathe(): Promise<void> {
+  if (Math.abs(Date.now() - lastBreath) < BUSY_MS) return;
+  await delay(0);
+  lastBreath = Date.now();
+}
+
+/** A folder in the cache, which no backup includes. */
+export function transitFolder(...names: string[]): Directory {
+  return new Directory(Paths.cache, 'archives', ...names);
+}
+
+export function remove(item: File | Directory): void {
+  try {
+    if (item.exists) item.delete();
+  } catch {
+    // What stays lies in the cache, and the next start tries again.
+  }
+}
+
+export function createIn(folder: Directory): FileInProgress {
+  const file = new File(folder, `${newId()}.partial`);
+  file.create({ intermediates: true });
+  return {
+    async append(bytes) {
+      const handle = file.open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
+      await breathe();
+    },
+    async finish(name) {
+      file.rename(name);
+      return { name, size: file.size, send: (mimeType) => shareAsync(file.uri, { mimeType }) };
+    },
+    discard: async () => remove(file),
+  };
+}
+
+async function copyInto(copy: File, uri: string): Promise<void> {
+  const original = new File(uri);
+  if (SYSTEM_COPY.test(uri)) return original.move(copy);
+  await original.copy(copy);
+  // A streaming provider states no size, and `copy` then succeeds with nothing.
+  if (!copy.size && uri.startsWith('content:')) await copyAsync({ from: uri, to: copy.uri });
+}
+
+/** Takes a copy under a name of the app's own, since a `content:` address cannot be read in pieces. */
+export async function takeIn(uri: string): Promise<IncomingFile> {
+  const folder = transitFolder('inbox');
+  const copy = new File(folder, newId());
+  try {
+    folder.create({ intermediates: true, idempotent: true });
+    await copyInto(copy, uri);
+  } catch (error) {
+    remove(copy);
+    throw isDiskFull(error) ? error : new Fault('files.faults.unreachable', {}, { cause: error });
+  }
+  return {
+    size: copy.size,
+    async read(offset, length) {
+      await breathe();
+      const handle = copy.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+    release: () => remove(copy),
+  };
+}

@@ -1,0 +1,55 @@
+import { type Contents, contentsFrom } from '../../lib/archive/contents';
+import { Fault } from '../../lib/fault';
+import { photoPath } from '../../lib/records/photoPaths';
+import { selectByIds } from '../db/records';
+import type { Logbook } from '../logbook/logbook';
+import { type ImportMode, importPlans } from './importPlans';
+import { type Job, stopIfCancelled } from './job';
+import type { PendingImport } from './openImport';
+
+/** Merge leaves a photo alone if this device has both its record and its file. */
+async function photosToUnpack(logbook: Logbook, pending: PendingImport, mode: ImportMode): Promise<string[]> {
+  const ids = new Set(pending.photoFiles.keys());
+  if (mode !== 'merge') return [...ids];
+  for (const { id, localUri } of await logbook.read((db) => selectByIds(db, 'photo', [...ids]))) {
+    if (await logbook.files.exists(localUri)) ids.delete(id);
+  }
+  return [...ids];
+}
+
+/**
+ * All or nothing: the photos are unpacked and checked under fresh names first, then one transaction
+ * stores every record. Gives the records that it stored.
+ */
+export async function runImport(
+  logbook: Logbook,
+  pending: PendingImport,
+  mode: ImportMode,
+  job: Job,
+): Promise<Contents> {
+  if (mode === 'replace' && pending.missingPart) {
+    throw new Fault('files.faults.partMissing', { number: pending.missingPart });
+  }
+  const photoIds = await photosToUnpack(logbook, pending, mode);
+  const staged = new Map(photoIds.map((id) => [id, photoPath(job.newId())]));
+  let stored = contentsFrom(() => []);
+
+  await logbook.expectPhotoFiles([...staged.values()]);
+  try {
+    for (const [index, id] of photoIds.entries()) {
+      stopIfCancelled(job);
+      await logbook.files.write(staged.get(id)!, await pending.photoFiles.get(id)!());
+      job.onProgress?.(index + 1, photoIds.length);
+    }
+    await logbook.write(async (db) => {
+      const change = await importPlans[mode](db, { ...pending, staged, newId: job.newId });
+      stopIfCancelled(job);
+      stored = change.put;
+      return change;
+    }, 'import');
+    return stored;
+  } catch (error) {
+    await logbook.discardPhotoFiles([...staged.values()]);
+    throw error;
+  }
+}

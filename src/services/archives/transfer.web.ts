@@ -1,0 +1,63 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { newId } from '../device/ids';
+import type { FileInProgress, FileTransfer, IncomingFile } from './fileTransfer';
+
+// Archives are written to the origin-private file system, so that their size costs no memory.
+
+const OUTBOXES = { cruise: 'outbox-cruise', logbook: 'outbox-logbook' };
+
+async function clearFolder(name: string): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  // It may not exist, or a download may still hold one of its files.
+  await root.removeEntry(name, { recursive: true }).catch(() => undefined);
+}
+
+function download(content: Blob, name: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = name;
+  link.click();
+}
+
+async function createIn(folder: FileSystemDirectoryHandle): Promise<FileInProgress> {
+  const handle = await folder.getFileHandle(newId(), { create: true });
+  const stream = await handle.createWritable();
+  return {
+    append: (bytes) => stream.write(bytes as BufferSource),
+    async finish(name) {
+      await stream.close();
+      const file = await handle.getFile();
+      return { name, size: file.size, send: async (type) => download(file.slice(0, file.size, type), name) };
+    },
+    async discard() {
+      await stream.abort();
+      await folder.removeEntry(handle.name);
+    },
+  };
+}
+
+function incoming(file: Blob): IncomingFile {
+  return {
+    size: file.size,
+    read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    release: () => undefined,
+  };
+}
+
+export const transfer: FileTransfer = {
+  async openOutbox(kind) {
+    await clearFolder(OUTBOXES[kind]);
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle(OUTBOXES[kind], { create: true });
+    return { create: () => createIn(folder) };
+  },
+  async pick() {
+    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+    return (assets ?? []).flatMap(({ file }) => (file ? async () => incoming(file) : []));
+  },
+  start() {
+    for (const name of Object.values(OUTBOXES)) void clearFolder(name);
+    return () => undefined;
+  },
+};

@@ -25,3 +25,14 @@ export interface CloudService extends Cloud {
   /** Where the app can ask for an account itself. False if the user cancels. */
   signIn?(): Promise<boolean>;
 }
+
+/** A state of the cloud that the status names, and that the user or time can mend. */
+export class Obstacle extends Error {
+  constructor(
+    readonly state: 'noAccount' | 'accountChanged' | 'full' | 'waiting',
+    options?: ErrorOptions,
+  ) {
+    super(state, options);
+    this.name = 'Obstacle';
+  }
+}

@@ -1,6 +1,6 @@
-import { Fault } from '../../lib/fault';
 import { inTransaction } from '../db/database';
 import type { Logbook } from '../logbook/logbook';
+import { Obstacle } from './cloud';
 import { forgetCloud, readAccount, saveAccount } from './ledger';
 import { syncPhotos } from './syncPhotos';
 import { syncRecords } from './syncRecords';
@@ -11,7 +11,7 @@ async function requireSameAccount({ cloud, logbook }: SyncParts): Promise<void> 
   const account = await cloud.account();
   const last = await logbook.read(readAccount);
   if (last === undefined) await logbook.read((db) => saveAccount(db, account));
-  else if (last !== account) throw new Fault('sync.faults.accountChanged');
+  else if (last !== account) throw new Obstacle('accountChanged');
 }
 
 /** Lets the next round use whichever account is signed in, and send it everything. */

@@ -2,7 +2,7 @@ import { Fault } from '../../lib/fault';
 import { digestIn } from '../../lib/sync/fileNames';
 import type { Instant } from '../../lib/time/zones';
 import type { Logbook } from '../logbook/logbook';
-import type { Cloud, CloudFile } from './cloud';
+import { type Cloud, type CloudFile, Obstacle } from './cloud';
 
 export interface SyncParts {
   logbook: Logbook;
@@ -20,7 +20,7 @@ export interface Outcome {
   /** Photos that are neither on this device nor in the cloud. */
   missingPhotos: number;
   /** Failures that held up only a part of the work. */
-  faults: Fault[];
+  faults: (Fault | Obstacle)[];
 }
 
 export interface Round extends SyncParts {
@@ -29,28 +29,33 @@ export interface Round extends SyncParts {
   shouldStop(): boolean;
 }
 
-const FULL = 'sync.faults.full';
-const PARTIAL_FAULTS = [FULL, 'sync.faults.damaged', 'sync.faults.newer'];
+function isNoRoom(error: unknown): error is Obstacle {
+  return error instanceof Obstacle && error.state === 'full';
+}
+
+function isBadFile(error: unknown): error is Fault {
+  return error instanceof Fault && ['sync.faults.damaged', 'sync.faults.newer'].includes(error.key);
+}
 
 /** One bad file or a full cloud must not keep everything else from syncing. */
 export async function carryingOn<T>({ outcome }: Round, work: () => Promise<T>): Promise<T | undefined> {
   try {
     return await work();
   } catch (error) {
-    if (!(error instanceof Fault && PARTIAL_FAULTS.includes(error.key))) throw error;
+    if (!isNoRoom(error) && !isBadFile(error)) throw error;
     outcome.faults.push(error);
     return undefined;
   }
 }
 
 export function isFull({ outcome }: Round): boolean {
-  return outcome.faults.some(({ key }) => key === FULL);
+  return outcome.faults.some(isNoRoom);
 }
 
 /** Whether the cloud itself holds one of a file's copies. If not, the outcome says why. */
 export function confirmStored(round: Round, copies: readonly CloudFile[]): boolean {
   if (copies.some(({ state }) => state === 'stored')) return true;
-  if (copies.some(({ state }) => state === 'noRoom')) round.outcome.faults.push(new Fault(FULL));
+  if (copies.some(({ state }) => state === 'noRoom')) round.outcome.faults.push(new Obstacle('full'));
   round.outcome.waiting = true;
   return false;
 }

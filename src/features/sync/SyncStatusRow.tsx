@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Wording } from '../../i18n/wording';
+import { Fault, isDiskFull } from '../../lib/fault';
+import type { CloudService } from '../../services/sync/cloud';
+import type { SyncStatus } from '../../services/sync/syncRunner';
+import { useWording } from '../../store/device';
+import { syncRunner, syncWithNewAccount, turnSyncOn, useSyncStatus } from '../../store/sync';
+import { gap } from '../../theme/metrics';
+import { ActionButton } from '../../ui/ActionButton';
+import type { IconName } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { askToConfirm } from '../../ui/sheets/questions';
+import { attempt } from '../../ui/toasts';
+
+const ICONS: Record<SyncStatus['state'], IconName> = {
+  off: 'cloud-off',
+  offline: 'cloud-off',
+  syncing: 'sync',
+  waiting: 'cloud-queue',
+  photosMissing: 'cloud-queue',
+  upToDate: 'cloud-done',
+  noAccount: 'sync-problem',
+  accountChanged: 'sync-problem',
+  full: 'sync-problem',
+  failed: 'sync-problem',
+};
+
+function detailOf(status: SyncStatus, { provider, signIn }: CloudService, { t, explain }: Wording): string {
+  if (status.state === 'photosMissing') return t('sync.details.photosMissing', { count: status.count });
+  if (status.state === 'noAccount' && !signIn) return t('sync.details.noICloud');
+  if (status.state !== 'failed') return t(`sync.details.${status.state}`, { cloud: provider });
+  const { error } = status;
+  if (error instanceof Fault) return explain(error);
+  return isDiskFull(error) ? t('sync.details.diskFull') : t('sync.details.failed', { detail: String(error) });
+}
+
+export function SyncStatusRow({ cloud }: { cloud: CloudService }): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const status = useSyncStatus();
+  const { state } = status;
+  const names = { cloud: cloud.provider };
+
+  async function switchAccount(): Promise<void> {
+    const question = { title: t('sync.newAccountQuestion'), message: t('sync.newAccountMessage', names) };
+    if (await askToConfirm({ ...question, action: t('sync.useAccount') })) await attempt(syncWithNewAccount);
+  }
+
+  const action =
+    state === 'accountChanged'
+      ? { label: t('sync.useAccount'), onPress: switchAccount }
+      : state === 'noAccount' && cloud.signIn
+        ? { label: t('sync.signIn'), onPress: () => attempt(turnSyncOn) }
+        : { label: t('sync.now'), onPress: () => syncRunner.request(), disabled: state === 'offline' };
+
+  return (
+    <>
+      <View accessible aria-live="polite">
+        <ListRow
+          icon={ICONS[state]}
+          tone={ICONS[state] === 'sync-problem' ? 'danger' : undefined}
+          title={t(`sync.states.${state}`, names)}
+          detail={detailOf(status, cloud, wording)}
+        />
+      </View>
+      <ActionButton look="outlined" busy={state === 'syncing'} style={styles.action} {...action} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { margin: gap.m, marginTop: gap.xs } });

@@ -1,0 +1,70 @@
+import { Obstacle } from './cloud';
+import type { Outcome } from './transfers';
+
+export type SyncStatus =
+  | { state: 'off' | 'offline' | 'syncing' | 'upToDate' | Obstacle['state'] }
+  | { state: 'photosMissing'; count: number }
+  | { state: 'failed'; error: unknown };
+
+export interface SyncRunner {
+  /** Rounds run only while sync is on and there is a connection. One starts as soon as both hold. */
+  update(conditions: { enabled?: boolean; online?: boolean }): void;
+  /** Asks for a round. One that is under way gives way to it, so that new writing never queues behind photos. */
+  request(afterMilliseconds?: number): void;
+}
+
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = 15 * 60_000;
+const NEEDING_NO_RETRY: SyncStatus['state'][] = ['upToDate', 'noAccount', 'accountChanged'];
+
+function statusOfFailure(error: unknown): SyncStatus {
+  return error instanceof Obstacle ? { state: error.state } : { state: 'failed', error };
+}
+
+function statusOf({ faults, waiting, missingPhotos }: Outcome): SyncStatus {
+  if (faults.length) return statusOfFailure(faults[0]);
+  if (waiting) return { state: 'waiting' };
+  return missingPhotos ? { state: 'photosMissing', count: missingPhotos } : { state: 'upToDate' };
+}
+
+/** Runs one round at a time, tries again after a growing pause, and reports the status. */
+export function createSyncRunner(
+  round: (shouldStop: () => boolean) => Promise<Outcome>,
+  report: (status: SyncStatus) => void,
+): SyncRunner {
+  let conditions = { enabled: false, online: true };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = false;
+  let requested = false;
+  let retries = 0;
+
+  async function run(): Promise<void> {
+    if (running) return;
+    running = true;
+    requested = false;
+    const status = await round(() => requested).then(statusOf, statusOfFailure);
+    running = false;
+    if (requested) return request();
+    report(status);
+    if (NEEDING_NO_RETRY.includes(status.state)) return;
+    timer = setTimeout(run, Math.min(FIRST_RETRY_MS * 2 ** retries++, LONGEST_RETRY_MS));
+  }
+
+  function request(afterMilliseconds = 0): void {
+    clearTimeout(timer);
+    requested = true;
+    retries = 0;
+    const { enabled, online } = conditions;
+    report({ state: !enabled ? 'off' : online ? 'syncing' : 'offline' });
+    if (enabled && online) timer = setTimeout(run, afterMilliseconds);
+  }
+
+  return {
+    request,
+    update(changes) {
+      const before = conditions;
+      conditions = { ...before, ...changes };
+      if (conditions.enabled !== before.enabled || conditions.online !== before.online) request();
+    },
+  };
+}

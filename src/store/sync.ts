@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+
+import { newId } from '../services/device/ids';
+import { appLogbook } from '../services/logbook/appLogbook';
+import { sha256 } from '../services/sync/digest';
+import { platformCloud } from '../services/sync/platformCloud';
+import { acceptAccount, syncRound } from '../services/sync/syncRound';
+import { type SyncStatus, createSyncRunner } from '../services/sync/syncRunner';
+import { usePreferences } from './preferences';
+
+export const useSyncStatus = create<SyncStatus>(() => ({ state: 'off' }));
+
+export const syncRunner = createSyncRunner(
+  (shouldStop) =>
+    syncRound(
+      { logbook: appLogbook(), cloud: platformCloud!, digest: sha256, newId, clock: Date.now },
+      shouldStop,
+    ),
+  (status) => useSyncStatus.setState(status, true),
+);
+
+/** Asks for an account where the app can. If the user cancels, nothing changes. */
+export async function turnSyncOn(): Promise<void> {
+  if (platformCloud?.signIn && !(await platformCloud.signIn())) return;
+  usePreferences.setState({ syncEnabled: true });
+  syncRunner.request();
+}
+
+export function turnSyncOff(): void {
+  usePreferences.setState({ syncEnabled: false });
+}
+
+export async function syncWithNewAccount(): Promise<void> {
+  await acceptAccount(appLogbook());
+  syncRunner.request();
+}

@@ -1,7 +1,7 @@
 import type { Photo } from '../../lib/records/types';
 import { type Shelf, photoFileName, photoGroup, photoIdIn } from '../../lib/sync/fileNames';
 import { type Database, selectValues } from '../db/database';
-import { selectByIds, selectRecords } from '../db/records';
+import { selectRecords } from '../db/records';
 import type { CloudFile } from './cloud';
 import { noteClearedPhotos, readPhotosDue, setPhotosDue } from './ledger';
 import { type Round, carryingOn, confirmStored, download, isFull } from './transfers';
@@ -17,7 +17,7 @@ function deletedAmong(db: Database, cruiseId: string, photoIds: readonly string[
   );
 }
 
-async function fetchPhoto(round: Round, { id, localUri }: Photo, copies: CloudFile[]): Promise<boolean> {
+async function fetchPhoto(round: Round, { localUri }: Photo, copies: CloudFile[]): Promise<boolean> {
   const { logbook } = round;
   const bytes = await download(round, copies);
   if (!bytes) return false;
@@ -25,11 +25,6 @@ async function fetchPhoto(round: Round, { id, localUri }: Photo, copies: CloudFi
   await logbook.expectPhotoFiles([localUri]);
   await logbook.files.write(localUri, bytes);
   await logbook.discardPhotoFiles([localUri]);
-  // Stored again unchanged, so that screens hear that the picture is there.
-  await logbook.write(
-    async (db) => ({ received: { records: { photo: await selectByIds(db, 'photo', [id]) } } }),
-    'sync',
-  );
   return true;
 }
 

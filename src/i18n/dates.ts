@@ -16,6 +16,7 @@ const PATTERNS = {
   date: ['d MMM y', 'MMM d, y', 'd. MMM y'],
   weekdayDate: ['EEE d MMM y', 'EEE, MMM d, y', 'EEEEEE d. MMM y'],
   spoken: ['EEEE d MMMM y', 'EEEE, MMMM d, y', 'EEEE, d. MMMM y'],
+  month: ['MMM', 'MMM', 'LLL'],
   monthYear: ['MMM y', 'MMM y', 'MMM y'],
 } as const;
 

@@ -13,6 +13,7 @@ import journal from './journal.json';
 import logbook from './logbook.json';
 import photos from './photos.json';
 import ports from './ports.json';
+import samples from './samples.json';
 import settings from './settings.json';
 import stops from './stops.json';
 import sync from './sync.json';
@@ -34,6 +35,7 @@ export const de = {
   logbook,
   photos,
   ports,
+  samples,
   settings,
   stops,
   sync,

@@ -55,3 +55,8 @@ export function isCall(stop: Stop): boolean {
 export function nightsOf({ startDate, endDate }: Pick<Cruise, 'startDate' | 'endDate'>): number {
   return daysBetween(startDate, endDate);
 }
+
+/** The ship, and its line unless the ship's name already says it. */
+export function shipAndLine({ ship, cruiseLine }: Cruise): string[] {
+  return ship.startsWith(cruiseLine) ? [ship] : [ship, cruiseLine];
+}

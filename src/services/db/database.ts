@@ -23,15 +23,31 @@ export async function inTransaction<T>(db: Database, work: () => Promise<T>): Pr
   }
 }
 
+async function selectArray<T>(db: Database, element: string, sql: string, params: SqlValue[]): Promise<T[]> {
+  const [row] = await db.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(${element}) AS json FROM (${sql})`,
+    params,
+  );
+  return JSON.parse(row?.json ?? '[]') as T[];
+}
+
+// Rows cross the bridge to SQLite as one JSON text, which is many times quicker than cell by cell.
+
 /** The values of a query's only column, which must be named `value`. */
-export async function selectValues<T extends SqlValue>(
+export function selectValues<T extends SqlValue>(
   db: Database,
   sql: string,
   params: SqlValue[] = [],
 ): Promise<T[]> {
-  const [row] = await db.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(value) AS json FROM (${sql})`,
-    params,
-  );
-  return JSON.parse(row?.json ?? '[]') as T[];
+  return selectArray(db, 'value', sql, params);
+}
+
+/** An object a row. `pairs` are the arguments of `json_object`, over the columns that `sql` gives. */
+export function selectObjects<T>(
+  db: Database,
+  pairs: string,
+  sql: string,
+  params: SqlValue[] = [],
+): Promise<T[]> {
+  return selectArray(db, `json_object(${pairs})`, sql, params);
 }

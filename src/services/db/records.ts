@@ -4,9 +4,7 @@ import * as z from 'zod';
 import { recordSchemas } from '../../lib/records/schemas';
 import type { RecordType, Stored } from '../../lib/records/types';
 import { foldText } from '../../lib/text/fold';
-import { type Database, LIST, type SqlValue } from './database';
-
-// Rows cross the bridge to SQLite as one JSON text, which is many times quicker than cell by cell.
+import { type Database, LIST, type SqlValue, selectObjects } from './database';
 
 export const tableOf: Record<RecordType, string> = {
   port: 'own_ports',
@@ -30,7 +28,7 @@ function isFlag(type: RecordType, field: string): boolean {
 }
 
 /** `clauses` follows the table's name: `WHERE cruiseId = ? ORDER BY time`. */
-export async function selectRecords<T extends RecordType>(
+export function selectRecords<T extends RecordType>(
   db: Database,
   type: T,
   clauses = '',
@@ -39,12 +37,12 @@ export async function selectRecords<T extends RecordType>(
   const pairs = fieldsOf(type).map((field) =>
     isFlag(type, field) ? `'${field}', json(iif("${field}", 'true', 'false'))` : `'${field}', "${field}"`,
   );
-  const [row] = await db.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(json_object(${pairs.join()})) AS json
-     FROM (SELECT ${tableOf[type]}.* FROM ${tableOf[type]} ${clauses})`,
+  return selectObjects(
+    db,
+    pairs.join(),
+    `SELECT ${tableOf[type]}.* FROM ${tableOf[type]} ${clauses}`,
     params,
   );
-  return JSON.parse(row?.json ?? '[]') as Stored<T>[];
 }
 
 export async function selectByIds<T extends RecordType>(

@@ -1,0 +1,26 @@
+import { palettes } from '../../src/theme/palettes';
+
+function luminance(hex: string) {
+  const [red, green, blue] = [1, 3, 5]
+    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function contrast(a: string, b: string) {
+  const [darker, lighter] = [luminance(a), luminance(b)].sort((x, y) => x - y);
+  return (lighter + 0.05) / (darker + 0.05);
+}
+
+describe.each(Object.entries(palettes))('the %s palette meets WCAG AA', (_, palette) => {
+  it.each(['text', 'muted', 'primary', 'now', 'danger'])('for %s on both grounds', (tone) => {
+    expect(contrast(palette[tone], palette.background)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(palette[tone], palette.surface)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('on filled controls, and for outlines', () => {
+    expect(contrast(palette.onPrimary, palette.primary)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(palette.onPrimary, palette.now)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(palette.outline, palette.surface)).toBeGreaterThanOrEqual(3);
+  });
+});

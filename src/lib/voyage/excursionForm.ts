@@ -1,0 +1,39 @@
+import { readTypedAmount } from '../money/typedAmount';
+import { type Checked, checkRecord } from '../records/check';
+import type { RecordFields, Stop } from '../records/types';
+import { type Day, wallTime } from '../time/days';
+import { readTypedClock } from '../time/typedClock';
+
+/** The excursion editor's fields as they are typed. */
+export interface ExcursionForm {
+  id: string;
+  title: string;
+  day: Day;
+  startTime: string;
+  cost: string;
+  currency: string;
+  notes: string;
+}
+
+export function checkExcursionForm(
+  form: ExcursionForm,
+  stop: Stop,
+  decimalMark: string,
+): Checked<RecordFields<'excursion'>> {
+  const clock = readTypedClock(form.startTime);
+  const cost = form.cost.trim() ? readTypedAmount(form.cost, form.currency, decimalMark) : null;
+  const checked = checkRecord('excursion', {
+    ...form,
+    cruiseId: stop.cruiseId,
+    stopId: stop.id,
+    startTime: clock && wallTime(form.day, clock),
+    cost: cost?.amount ?? null,
+    currency: cost && form.currency,
+  });
+  const typing = {
+    ...(form.startTime.trim() && !clock && { startTime: 'faults.time' }),
+    ...(cost?.fault && { cost: cost.fault }),
+    ...(cost?.amount?.startsWith('-') && { cost: 'faults.amountNegative' }),
+  };
+  return Object.keys(typing).length ? { faults: { ...checked.faults, ...typing } } : checked;
+}

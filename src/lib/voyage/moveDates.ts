@@ -1,0 +1,35 @@
+import type { Excursion, JournalEntry, Stop } from '../records/types';
+import { type Day, type WallTime, shiftDay, shiftWallTime } from '../time/days';
+
+// Days move and clock times stay, whatever clock change lies between.
+
+type StopDates = Pick<Stop, 'dayDate' | 'arrival' | 'departure'> & { allAboard?: WallTime | null };
+
+function moved(time: WallTime | null | undefined, days: number): WallTime | null {
+  return time ? shiftWallTime(time, days) : null;
+}
+
+export function moveStop<T extends StopDates>(stop: T, days: number): T {
+  return {
+    ...stop,
+    dayDate: shiftDay(stop.dayDate, days),
+    arrival: moved(stop.arrival, days),
+    departure: moved(stop.departure, days),
+    allAboard: moved(stop.allAboard, days),
+  };
+}
+
+export function moveExcursion(excursion: Excursion, days: number): Excursion {
+  return { ...excursion, startTime: moved(excursion.startTime, days) };
+}
+
+export function moveEntry(entry: JournalEntry, days: number): JournalEntry {
+  return { ...entry, dayDate: shiftDay(entry.dayDate, days), time: shiftWallTime(entry.time, days) };
+}
+
+export function stopsOutside<T extends { dayDate: Day }>(
+  stops: readonly T[],
+  { startDate, endDate }: { startDate: Day; endDate: Day },
+): T[] {
+  return stops.filter(({ dayDate }) => dayDate < startDate || dayDate > endDate);
+}

@@ -1,0 +1,73 @@
+import type { Excursion, JournalEntry, Photo } from '../../lib/records/types';
+import type { Day } from '../../lib/time/days';
+import { type Database, selectObjects } from '../db/database';
+import { selectRecords } from '../db/records';
+
+/** What a stop's row says that it holds. Photos count with those of its entries. */
+export interface StopGlance {
+  stopId: string;
+  photos: number;
+  firstPhotos: string[];
+  excursions: number;
+  entries: number;
+  lastMood: number | null;
+}
+
+export interface StopContents {
+  photos: Photo[];
+  excursions: Excursion[];
+  entries: { entry: JournalEntry; photos: Photo[] }[];
+}
+
+export interface EarlierVisit extends StopGlance {
+  dayDate: Day;
+  ship: string;
+}
+
+const GLANCE_PHOTOS = 4;
+const EARLIER_VISITS = 5;
+
+const OWNERS_OF_STOP = '(SELECT stop UNION ALL SELECT id FROM entries WHERE stopId = stop)';
+const GLANCE = `
+  'stopId', stop,
+  'photos', (SELECT count(*) FROM photos WHERE ownerId IN ${OWNERS_OF_STOP}),
+  'firstPhotos', json((SELECT json_group_array(localUri) FROM (
+    SELECT localUri FROM photos WHERE ownerId IN ${OWNERS_OF_STOP}
+    ORDER BY ownerType DESC, ownerId, "order" LIMIT ${GLANCE_PHOTOS}))),
+  'excursions', (SELECT count(*) FROM excursions WHERE stopId = stop),
+  'entries', (SELECT count(*) FROM entries WHERE stopId = stop),
+  'lastMood', (SELECT mood FROM entries WHERE stopId = stop ORDER BY time DESC LIMIT 1)`;
+
+export function readStopGlances(db: Database, cruiseId: string): Promise<StopGlance[]> {
+  return selectObjects(db, GLANCE, 'SELECT id AS stop FROM stops WHERE cruiseId = ?', [cruiseId]);
+}
+
+/** The last few calls at a port before a day, the latest first. */
+export function readEarlierVisits(db: Database, portId: string, before: Day): Promise<EarlierVisit[]> {
+  return selectObjects(
+    db,
+    `${GLANCE}, 'dayDate', dayDate, 'ship', ship`,
+    `SELECT stops.id AS stop, dayDate, ship FROM stops JOIN cruises ON cruises.id = cruiseId
+     WHERE portId = ? AND dayDate < ? AND NOT missed ORDER BY dayDate DESC LIMIT ${EARLIER_VISITS}`,
+    [portId, before],
+  );
+}
+
+export async function readStopContents(db: Database, stopId: string): Promise<StopContents> {
+  const owners = 'SELECT ?1 UNION ALL SELECT id FROM entries WHERE stopId = ?1';
+  const photos = await selectRecords(db, 'photo', `WHERE ownerId IN (${owners}) ORDER BY "order", id`, [
+    stopId,
+  ]);
+  const entries = await selectRecords(db, 'entry', 'WHERE stopId = ? ORDER BY time, id', [stopId]);
+  const photosOf = (id: string): Photo[] => photos.filter(({ ownerId }) => ownerId === id);
+  return {
+    photos: photosOf(stopId),
+    excursions: await selectRecords(
+      db,
+      'excursion',
+      'WHERE stopId = ? ORDER BY startTime NULLS LAST, title',
+      [stopId],
+    ),
+    entries: entries.map((entry) => ({ entry, photos: photosOf(entry.id) })),
+  };
+}

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { CruisePage, type CruiseTab } from '../features/cruises/CruisePage';
 
-export function CruiseScreen(
-  _: StaticScreenProps<{ cruiseId: string; tab?: 'timeline' | 'journal' | 'expenses' | 'map' }>,
-): ReactElement {
-  return <Page title="Cruise" />;
+export function CruiseScreen({
+  route,
+}: StaticScreenProps<{ cruiseId: string; tab?: CruiseTab }>): ReactElement {
+  return <CruisePage cruiseId={route.params.cruiseId} firstTab={route.params.tab} />;
 }

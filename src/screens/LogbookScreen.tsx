@@ -1,7 +1,76 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
+import { CruisePage } from '../features/cruises/CruisePage';
+import { DraftOffers } from '../features/drafts/DraftOffers';
+import { NewCruiseButtons } from '../features/logbook/NewCruiseButtons';
+import { ShelfList } from '../features/logbook/ShelfList';
+import { useShelf } from '../features/logbook/useShelf';
+import { SamplesOffer } from '../features/samples/SamplesOffer';
+import { useWording } from '../store/device';
+import { themedStyles } from '../theme/usePalette';
+import { BlankSlate } from '../ui/BlankSlate';
+import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
+import { Scroller } from '../ui/scrolling';
+import { useWindowShape } from '../ui/useWindowShape';
 
 export function LogbookScreen(): ReactElement {
-  return <Page title="Logbook" leading="tab" />;
+  const styles = useStyles();
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { wide } = useWindowShape();
+  const shelf = useShelf();
+  const [tappedId, setTappedId] = useState<string>();
+  const open = useCallback(
+    (cruiseId: string) => (wide ? setTappedId(cruiseId) : navigation.navigate('Cruise', { cruiseId })),
+    [wide, navigation],
+  );
+  const listed = wide
+    ? shelf?.items?.filter(({ kind }) => kind === 'aboard' || kind === 'cruise')
+    : undefined;
+  const besideId = (listed?.find(({ key }) => key === tappedId) ?? listed?.[0])?.key;
+
+  const actions = shelf?.hasCruises && (
+    <>
+      <IconButton
+        icon="add"
+        label={t('logbook.addCruise')}
+        onPress={() => navigation.navigate('CruiseEditor')}
+      />
+      <IconButton icon="search" label={t('common.search')} onPress={() => navigation.navigate('Search')} />
+    </>
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View style={wide && shelf?.hasCruises ? styles.listPane : styles.fill}>
+        <Page title={t('common.tabs.logbook')} leading="tab" actions={actions}>
+          {shelf?.hasCruises && <ShelfList shelf={shelf} selectedId={besideId} onOpen={open} />}
+          {shelf?.hasCruises === false && (
+            <Scroller contentContainerStyle={styles.centred}>
+              <DraftOffers />
+              <BlankSlate icon="directions-boat" title={t('logbook.empty')} message={t('logbook.emptyHint')}>
+                <NewCruiseButtons />
+                <SamplesOffer />
+              </BlankSlate>
+            </Scroller>
+          )}
+        </Page>
+      </View>
+      {besideId && (
+        <View style={styles.fill}>
+          <CruisePage cruiseId={besideId} inPane />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const useStyles = themedStyles((palette) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listPane: { width: '45%', maxWidth: 460, borderRightWidth: 1, borderColor: palette.border },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+}));

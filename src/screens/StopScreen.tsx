@@ -1,8 +1,17 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { StopPage } from '../features/stops/StopPage';
+import { useRead } from '../hooks/useRead';
+import { voyageOfStopRead } from '../store/commonReads';
+import { stopContentsRead } from '../store/logbookReads';
+import { AbsentPage } from '../ui/Page';
 
-export function StopScreen(_: StaticScreenProps<{ stopId: string }>): ReactElement {
-  return <Page title="Stop" />;
+export function StopScreen({ route }: StaticScreenProps<{ stopId: string }>): ReactElement {
+  const { stopId } = route.params;
+  const voyage = useRead(voyageOfStopRead(stopId));
+  const contents = useRead(stopContentsRead(stopId));
+  const stop = voyage?.stops.find(({ id }) => id === stopId);
+  if (!voyage || !stop || !contents) return <AbsentPage record={voyage === null ? null : undefined} />;
+  return <StopPage key={stopId} voyage={voyage} stop={stop} contents={contents} />;
 }

@@ -95,7 +95,7 @@ const useStyles = themedStyles((palette) => ({
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   readable: { maxWidth: READING_WIDTH },
   bar: { minHeight: 56, paddingHorizontal: gap.xs },
-  tabBar: { paddingLeft: gap.l, paddingTop: gap.s, paddingBottom: gap.xs },
+  tabBar: { minHeight: 60, paddingLeft: gap.l, paddingTop: gap.s, paddingBottom: gap.xs },
   title: { flexShrink: 1 },
   tabTitle: { flexShrink: 0, paddingRight: gap.s },
   side: { flexGrow: 1, minWidth: 48, alignItems: 'flex-start' },

@@ -1,4 +1,23 @@
+import { withEnd } from '../../lib/voyage/cruiseForm';
 import type { CruiseProposal } from '../../lib/voyage/proposal';
+import { newId } from '../../services/device/ids';
+import { keepDraft } from '../../store/drafts';
+import { newCruiseForm } from '../cruiseEditor/startingForms';
 
 /** Leaves the proposal as the draft that `CruiseEditor` opens with `{ from: 'booking' }`. */
-export async function proposeCruise(_proposal: CruiseProposal): Promise<void> {}
+export function proposeCruise({ stops, cabin, ...cruise }: CruiseProposal): Promise<void> {
+  const value = {
+    ...newCruiseForm(),
+    ...cruise,
+    ...withEnd(cruise, cruise.endDate),
+    cabin: cabin ?? '',
+    pendingStops: stops.map((stop) => ({ ...stop, id: newId() })),
+    pendingFrom: cruise.startDate,
+  };
+  return keepDraft({
+    route: { name: 'CruiseEditor', params: { from: 'booking' } },
+    title: 'cruises.review',
+    value,
+    photoFiles: [],
+  });
+}

@@ -1,0 +1,43 @@
+import type { Cruise } from '../../lib/records/types';
+import { type CruiseForm, blankCruiseForm, withEnd } from '../../lib/voyage/cruiseForm';
+import { type Voyage, nightsOf } from '../../lib/voyage/voyage';
+import { newId } from '../../services/device/ids';
+import { currentWording, useDevice } from '../../store/device';
+
+export function newCruiseForm(): CruiseForm {
+  return blankCruiseForm(newId(), new Date(Date.now()).toISOString(), useDevice.getState().homeCurrency);
+}
+
+export function formOfCruise({ updatedAt: _, ...cruise }: Cruise): CruiseForm {
+  const { cabin, budgetAmount, budgetCurrency } = cruise;
+  return {
+    ...newCruiseForm(),
+    ...cruise,
+    ...withEnd(cruise, cruise.endDate),
+    cabin: cabin ?? '',
+    budgetAmount: budgetAmount === null ? '' : currentWording().typedAmount(budgetAmount, budgetCurrency),
+  };
+}
+
+/** "Sail this again": the ship and the itinerary as planned, waiting for a start date. */
+export function formOfRepeat({ cruise, stops }: Voyage): CruiseForm {
+  const { name, ship, cruiseLine, budgetCurrency } = cruise;
+  return {
+    ...newCruiseForm(),
+    name,
+    ship,
+    cruiseLine,
+    budgetCurrency,
+    nights: String(nightsOf(cruise)),
+    pendingFrom: cruise.startDate,
+    pendingStops: stops.map(({ kind, portId, label, dayDate, arrival, departure }) => ({
+      id: newId(),
+      kind,
+      portId,
+      label,
+      dayDate,
+      arrival,
+      departure,
+    })),
+  };
+}

@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { Voyage } from '../../lib/voyage/voyage';
+import { useWording } from '../../store/device';
+import { showMenu } from '../../ui/sheets/questions';
+import { addToCalendar } from '../calendar/addToCalendar';
+import { confirmAndDeleteCruise } from './deleteCruise';
+
+/** Gives the function that opens the menu. A pane beside the Logbook has no page to leave. */
+export function useCruiseMenu(voyage: Voyage, inPane: boolean): () => Promise<void> {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { cruise } = voyage;
+  const params = { cruiseId: cruise.id };
+
+  async function remove(): Promise<void> {
+    if ((await confirmAndDeleteCruise(cruise)) && !inPane) navigation.dispatch(StackActions.popToTop());
+  }
+
+  return () =>
+    showMenu(cruise.name, [
+      { icon: 'edit', label: t('cruises.edit'), value: () => navigation.navigate('CruiseEditor', params) },
+      {
+        icon: 'route',
+        label: t('cruises.editItinerary'),
+        value: () => navigation.navigate('Itinerary', params),
+      },
+      {
+        icon: 'ios-share',
+        label: t('cruises.share'),
+        value: () => navigation.navigate('ShareCruise', params),
+      },
+      { icon: 'event', label: t('cruises.addToCalendar'), value: () => addToCalendar(voyage) },
+      {
+        icon: 'replay',
+        label: t('cruises.sailAgain'),
+        value: () => navigation.navigate('CruiseEditor', { copyOf: cruise.id }),
+      },
+      { icon: 'delete-outline', label: t('cruises.delete'), destructive: true, value: remove },
+    ]);
+}

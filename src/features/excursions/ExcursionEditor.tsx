@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+
+import { useEditor } from '../../hooks/useEditor';
+import type { Excursion, Stop } from '../../lib/records/types';
+import { dayOf, eachDay } from '../../lib/time/days';
+import { type ExcursionForm, checkExcursionForm } from '../../lib/voyage/excursionForm';
+import { newId } from '../../services/device/ids';
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { useWording } from '../../store/device';
+import { ActionButton } from '../../ui/ActionButton';
+import { Pill } from '../../ui/Pill';
+import { ClockField } from '../../ui/fields/ClockField';
+import { TextField } from '../../ui/fields/TextField';
+import { Row } from '../../ui/layout';
+import { Scroller } from '../../ui/scrolling';
+import { askToConfirm } from '../../ui/sheets/questions';
+import { attempt } from '../../ui/toasts';
+import { EditorPage } from '../drafts/EditorPage';
+import { MoneyField } from '../money/MoneyField';
+
+interface Props {
+  stop: Stop;
+  excursion: Excursion | null;
+  usualCurrency: string;
+}
+
+export function ExcursionEditor({ stop, excursion, usualCurrency }: Props): ReactElement {
+  const { t, day, clock, typedAmount, locale } = useWording();
+  const editor = useEditor<ExcursionForm>({
+    title: excursion ? 'stops.excursion.edit' : 'stops.excursion.new',
+    initial() {
+      const currency = excursion?.currency ?? usualCurrency;
+      return {
+        id: excursion?.id ?? newId(),
+        title: excursion?.title ?? '',
+        day: dayOf(excursion?.startTime ?? stop.dayDate),
+        startTime: excursion?.startTime ? clock(excursion.startTime) : '',
+        cost: excursion?.cost ? typedAmount(excursion.cost, currency) : '',
+        currency,
+        notes: excursion?.notes ?? '',
+      };
+    },
+    async save(form) {
+      const { value: checked, faults } = checkExcursionForm(form, stop, locale.decimalMark);
+      return faults ? { faults } : appLogbook().write({ put: { excursion: [checked] } });
+    },
+  });
+  const { value, change, faults } = editor;
+  const daysInPort = eachDay(stop.dayDate, dayOf(stop.departure ?? stop.dayDate));
+
+  async function remove({ id, title }: Excursion): Promise<void> {
+    const question = {
+      title: t('cruises.deleteTitle', { name: title }),
+      action: t('common.delete'),
+      destructive: true,
+    };
+    if (
+      (await askToConfirm(question)) &&
+      (await attempt(() => appLogbook().write({ remove: { excursion: [id] } })))
+    )
+      editor.close();
+  }
+
+  return (
+    <EditorPage editor={editor}>
+      <Scroller>
+        <TextField
+          label={t('stops.excursion.title')}
+          autoFocus={!excursion}
+          value={value.title}
+          fault={faults.title}
+          onChangeText={(title) => change({ title })}
+        />
+        <ClockField
+          label={t('stops.excursion.startTime')}
+          value={value.startTime}
+          fault={faults.startTime}
+          onChangeText={(startTime) => change({ startTime })}
+        />
+        {daysInPort.length > 1 && value.startTime !== '' && (
+          <Row wrap role="radiogroup" aria-label={t('cruises.day')}>
+            {daysInPort.map((one) => (
+              <Pill
+                key={one}
+                label={day(one, 'weekdayDayMonth')}
+                selected={one === value.day}
+                onPress={() => change({ day: one })}
+              />
+            ))}
+          </Row>
+        )}
+        <MoneyField
+          label={t('stops.excursion.cost')}
+          value={value.cost}
+          fault={faults.cost}
+          onChangeText={(cost) => change({ cost })}
+          currency={value.currency}
+          onChangeCurrency={(currency) => change({ currency, cost: value.cost })}
+        />
+        <TextField
+          label={t('cruises.fields.notes')}
+          multiline
+          value={value.notes}
+          fault={faults.notes}
+          onChangeText={(notes) => change({ notes })}
+        />
+        {excursion && (
+          <ActionButton
+            look="danger"
+            icon="delete-outline"
+            label={t('stops.excursion.delete')}
+            onPress={() => remove(excursion)}
+          />
+        )}
+      </Scroller>
+    </EditorPage>
+  );
+}

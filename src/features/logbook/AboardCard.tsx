@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Voyage } from '../../lib/voyage/voyage';
+import type { Whereabouts } from '../../lib/voyage/whereabouts';
+import { useWording } from '../../store/device';
+import { corner, gap } from '../../theme/metrics';
+import { ActionButton } from '../../ui/ActionButton';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Panel } from '../../ui/Panel';
+import { Tappable } from '../../ui/Tappable';
+import { Column, Row } from '../../ui/layout';
+import { addStopPhotos } from '../photos/addStopPhotos';
+import { AboardInstrument } from '../widgets/AboardInstrument';
+
+interface Props {
+  voyage: Voyage;
+  whereabouts: Whereabouts;
+  onOpen: (cruiseId: string) => void;
+}
+
+export function AboardCard({ voyage, whereabouts: { call, date }, onOpen }: Props): ReactElement {
+  const { t, dayRange } = useWording();
+  const navigation = useNavigation();
+  const { cruise, stops } = voyage;
+  const today = call?.stop ?? stops.findLast(({ dayDate, missed }) => dayDate === date && !missed);
+  const write = (): void => navigation.navigate('EntryEditor', { cruiseId: cruise.id });
+
+  return (
+    <Panel style={styles.card}>
+      <Tappable onPress={() => onOpen(cruise.id)} style={styles.top}>
+        <Row style={styles.title}>
+          <Column fill space="none">
+            <AppText kind="heading">{cruise.name}</AppText>
+            <AppText kind="caption" tone="muted">
+              {[
+                cruise.ship,
+                dayRange(cruise.startDate, cruise.endDate),
+                cruise.isSample && t('logbook.sample'),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+          </Column>
+          <Icon name="chevron-right" />
+        </Row>
+        <AboardInstrument voyage={voyage} />
+      </Tappable>
+      <Row wrap>
+        <ActionButton grow icon="edit" label={t('logbook.writeEntry')} onPress={write} />
+        {/* A day without a stop keeps its photos in an entry. */}
+        <ActionButton
+          grow
+          look="outlined"
+          icon="photo-camera"
+          label={t('logbook.addPhotos')}
+          onPress={today ? () => addStopPhotos(today) : write}
+        />
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: corner.l },
+  top: { gap: gap.s },
+  title: { paddingLeft: gap.xs },
+});

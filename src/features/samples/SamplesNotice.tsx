@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { planSampleRemoval, samplesWereAddedTo } from '../../services/logbook/samples';
+import { useWording } from '../../store/device';
+import { ActionButton } from '../../ui/ActionButton';
+import { Notice } from '../../ui/Notice';
+import { askToConfirm } from '../../ui/sheets/questions';
+import { attempt } from '../../ui/toasts';
+
+export function SamplesNotice(): ReactElement {
+  const { t } = useWording();
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('samples.removeTitle'),
+      message: t('samples.removeMessage'),
+      action: t('samples.remove'),
+      destructive: true,
+    };
+    if ((await appLogbook().read(samplesWereAddedTo)) && !(await askToConfirm(question))) return;
+    await appLogbook().write(planSampleRemoval);
+  }
+  return (
+    <Notice message={t('samples.notice')}>
+      <ActionButton look="outlined" label={t('samples.remove')} onPress={() => attempt(remove)} />
+    </Notice>
+  );
+}

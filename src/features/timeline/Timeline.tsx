@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useRead } from '../../hooks/useRead';
+import { type Progress, stopStandings } from '../../lib/voyage/progress';
+import type { Voyage } from '../../lib/voyage/voyage';
+import { useWording } from '../../store/device';
+import { stopGlancesRead } from '../../store/logbookReads';
+import { gap } from '../../theme/metrics';
+import { ActionButton } from '../../ui/ActionButton';
+import { BlankSlate } from '../../ui/BlankSlate';
+import { Column } from '../../ui/layout';
+import { LongList } from '../../ui/scrolling';
+import { useFirsts } from '../atlas/useFirsts';
+import { TimelineFoot } from './TimelineFoot';
+import { type TimelineItem, TimelineRow } from './TimelineRow';
+
+/** Today's row is in view without scrolling while no more than this many lie before it. */
+const ROWS_IN_FIRST_VIEW = 2;
+
+interface Props {
+  voyage: Voyage;
+  progress: Progress;
+  header: ReactNode;
+}
+
+export function Timeline({ voyage, progress, header }: Props): ReactElement | null {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const { cruise, stops } = voyage;
+  const glances = useRead(stopGlancesRead(cruise.id));
+  const firsts = useFirsts(voyage);
+
+  const items = useMemo(() => {
+    const standings = stopStandings(voyage, progress);
+    const glanceOf = new Map(glances?.map((glance) => [glance.stopId, glance]));
+    return stops.map((stop, index): TimelineItem => {
+      const before = stops[index - 1];
+      return {
+        stop,
+        standing: standings[index]!,
+        nextStanding: standings[index + 1],
+        isFirst: !before,
+        showsDay: before?.dayDate !== stop.dayDate,
+        showsMonth: before !== undefined && before.dayDate.slice(0, 7) !== stop.dayDate.slice(0, 7),
+        glance: glanceOf.get(stop.id),
+        first: firsts?.newCountries.has(stop.id)
+          ? 'newCountry'
+          : firsts?.newPorts.has(stop.id)
+            ? 'newPort'
+            : undefined,
+      };
+    });
+  }, [voyage, stops, progress, glances, firsts]);
+
+  // Rows grow with their photos, so the list waits for them before it scrolls to today.
+  if (!glances) return null;
+  const today =
+    progress.phase === 'underWay' ? items.findLastIndex(({ standing }) => standing !== 'ahead') : 0;
+
+  return (
+    <LongList
+      data={items}
+      keyExtractor={({ stop }) => stop.id}
+      getItemType={({ stop }) => stop.kind}
+      renderItem={({ item }) => <TimelineRow {...item} />}
+      ItemSeparatorComponent={null}
+      initialScrollIndex={today > ROWS_IN_FIRST_VIEW ? today - 1 : undefined}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListEmptyComponent={
+        <BlankSlate icon="route" title={t('stops.noneYet')} message={t('stops.noneYetHint')}>
+          <ActionButton
+            icon="edit"
+            label={t('stops.enterItinerary')}
+            onPress={() => navigation.navigate('Itinerary', { cruiseId: cruise.id })}
+          />
+        </BlankSlate>
+      }
+      ListFooterComponent={<TimelineFoot voyage={voyage} firsts={firsts} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: gap.m } });

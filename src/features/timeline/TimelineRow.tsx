@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Wording } from '../../i18n/wording';
+import type { StopStanding } from '../../lib/voyage/progress';
+import { minutesInPort } from '../../lib/voyage/schedule';
+import type { PlacedStop } from '../../lib/voyage/voyage';
+import type { StopGlance } from '../../services/logbook/stopContents';
+import { useWording } from '../../store/device';
+import { gap } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Panel } from '../../ui/Panel';
+import { Tappable } from '../../ui/Tappable';
+import { Row } from '../../ui/layout';
+import { useTextScale } from '../../ui/platform/textScale';
+import { useWindowShape } from '../../ui/useWindowShape';
+import { MoodIcon } from '../journal/MoodIcon';
+import { GlanceRow } from './GlanceRow';
+import { TimelineRail } from './TimelineRail';
+
+export interface TimelineItem {
+  stop: PlacedStop;
+  standing: StopStanding;
+  nextStanding?: StopStanding;
+  isFirst: boolean;
+  /** A day's second call does not repeat its date. */
+  showsDay: boolean;
+  showsMonth: boolean;
+  glance?: StopGlance;
+  first?: 'newCountry' | 'newPort';
+}
+
+const DAY_WIDTH = 34;
+const DAY_MAX_SCALE = 1.4;
+
+function markOf(
+  { stop, standing, first }: TimelineItem,
+  { t, roundedStay }: Wording,
+): { text: string; tone: Tone } | null {
+  if (stop.missed) return { text: t('stops.missed'), tone: 'danger' };
+  if (standing === 'now') {
+    const minutes = minutesInPort(stop);
+    const stay = minutes === null ? '' : ` · ${t('common.inPort', { stay: roundedStay(minutes) })}`;
+    return { text: `${t('stops.now')}${stay}`, tone: 'now' };
+  }
+  if (stop.kind === 'port' && !stop.port) return { text: t('stops.unmatched'), tone: 'now' };
+  return first ? { text: t(`stops.${first}`), tone: 'primary' } : null;
+}
+
+export const TimelineRow = memo(function TimelineRow(item: TimelineItem): ReactElement {
+  const { stop, standing, glance } = item;
+  const wording = useWording();
+  const { t, day, stopName, stopTimes, countryName, clock } = wording;
+  const navigation = useNavigation();
+  const thumbnails = useWindowShape().cramped ? 2 : 3;
+  const dayWidth = DAY_WIDTH * Math.min(useTextScale(), DAY_MAX_SCALE);
+  const open = (): void => navigation.navigate('Stop', { stopId: stop.id });
+
+  const mark = markOf(item, wording);
+  const markText = mark && (
+    <AppText kind="label" tone={mark.tone} style={styles.shrinks}>
+      {mark.text}
+    </AppText>
+  );
+  const allAboard = stop.allAboard && t('stops.allAboardAt', { time: clock(stop.allAboard) });
+  const details = [stop.port && countryName(stop.port.countryCode), allAboard, stopTimes(stop)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.day, { width: dayWidth }]}>
+        {item.showsDay && (
+          <View accessible role="img" aria-label={day(stop.dayDate, 'spoken')}>
+            <AppText kind="label" tone="muted" maxScale={DAY_MAX_SCALE}>
+              {day(stop.dayDate, 'weekday')}
+            </AppText>
+            <AppText kind="title" maxScale={DAY_MAX_SCALE}>
+              {Number(stop.dayDate.slice(8))}
+            </AppText>
+            {item.showsMonth && (
+              <AppText kind="label" tone="primary" maxScale={DAY_MAX_SCALE}>
+                {day(stop.dayDate, 'month')}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+      <TimelineRail
+        standing={standing}
+        nextStanding={item.nextStanding}
+        isFirst={item.isFirst}
+        isMinor={stop.kind === 'sea'}
+      />
+      {stop.kind === 'sea' ? (
+        <Tappable onPress={open} style={[styles.body, styles.sea]}>
+          <Row wrap style={styles.line}>
+            <Row style={styles.name}>
+              <Icon name="waves" size={20} tone={standing === 'now' ? 'now' : 'muted'} />
+              <AppText kind="strong" tone={standing === 'now' ? 'now' : 'muted'} style={styles.shrinks}>
+                {stopName(stop)}
+              </AppText>
+            </Row>
+            {markText}
+            {glance?.lastMood ? (
+              <Row>
+                <MoodIcon mood={glance.lastMood} />
+                <AppText kind="caption" tone="muted">
+                  {t('common.entries', { count: glance.entries })}
+                </AppText>
+              </Row>
+            ) : null}
+          </Row>
+          {glance && <GlanceRow glance={{ ...glance, entries: 0 }} thumbnails={thumbnails} />}
+        </Tappable>
+      ) : (
+        <Panel onPress={open} highlight={standing === 'now' ? 'now' : undefined} style={styles.body}>
+          <View>
+            <Row wrap style={styles.line}>
+              <AppText
+                kind="heading"
+                tone={stop.missed ? 'muted' : 'text'}
+                style={[styles.name, stop.missed && styles.struck]}
+              >
+                {stopName(stop)}
+              </AppText>
+              {markText}
+            </Row>
+            {details ? (
+              <AppText kind="caption" tone="muted">
+                {details}
+              </AppText>
+            ) : null}
+          </View>
+          {glance && <GlanceRow glance={glance} thumbnails={thumbnails} />}
+        </Panel>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  day: { paddingTop: gap.xs + 2, paddingBottom: gap.xs },
+  body: { flex: 1, marginBottom: gap.s },
+  sea: { paddingTop: 15, paddingBottom: gap.s, paddingHorizontal: gap.xs, gap: gap.s },
+  line: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

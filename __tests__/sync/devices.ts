@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { groupOf } from '../../src/lib/sync/fileNames';
 import type { Cloud, CloudFile } from '../../src/services/sync/cloud';
 import { syncRound } from '../../src/services/sync/syncRound';
+import { aCall, aCruise, aPhoto, anEntry, anExcursion, anExpense } from '../support/records';
 import { allRecords, testLogbook } from '../support/testLogbook';
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
@@ -81,4 +82,46 @@ export type Device = Awaited<ReturnType<typeof device>>;
 
 export async function syncAll(...all: Device[]) {
   for (let round = 0; round < 3; round++) for (const one of all) await one.sync();
+}
+
+/** A cruise with one record of each kind, and a photo each on its stop and its entry. */
+export function lisbon() {
+  const cruise = aCruise({ name: 'Atlantic Coast' });
+  const stop = aCall(cruise, '2027-05-17', 'PTLIS', '08:00-17:00');
+  const entry = anEntry(stop, { text: 'Tram 28 up to Graça.' });
+  const excursion = anExcursion(stop);
+  const photos = [aPhoto(stop), aPhoto(entry)];
+  const expense = anExpense(cruise, { stopId: stop.id, excursionId: excursion.id });
+  const put = {
+    cruise: [cruise],
+    stop: [stop],
+    entry: [entry],
+    excursion: [excursion],
+    photo: photos,
+    expense: [expense],
+  };
+  return { cruise, stop, entry, excursion, photos, expense, put };
+}
+
+export const IN_STEP = { waiting: false, missingPhotos: 0, faults: [] };
+
+/** A phone and a tablet that both hold `lisbon`, written at 08:00. */
+export async function twoDevices() {
+  const cloud = memoryCloud();
+  const [phone, tablet, records] = [await device(cloud), await device(cloud), lisbon()];
+  await phone.write('08:00', { put: records.put });
+  await syncAll(phone, tablet);
+  cloud.requests.length = 0;
+
+  /** Syncs both and a fresh third device, and gives the logbook on which they must agree. */
+  async function agreed() {
+    await syncAll(phone, tablet);
+    const fresh = await device(cloud);
+    await syncAll(fresh, phone, tablet);
+    const contents = await phone.contents();
+    expect(await tablet.contents()).toEqual(contents);
+    expect(await fresh.contents()).toEqual(contents);
+    return contents;
+  }
+  return { cloud, phone, tablet, agreed, ...records };
 }

@@ -5,15 +5,12 @@ import { firstsOf } from '../../src/lib/summary/firsts';
 import { tallyLogbook } from '../../src/lib/summary/tally';
 import { shiftDay } from '../../src/lib/time/days';
 import { readForerunners } from '../../src/services/summary/firsts';
-import { anyLogbook, at, ports, sailing } from '../support/sailings';
+import { anyLogbook, at, recordsOf, sailing } from '../support/sailings';
 import { testLogbook } from '../support/testLogbook';
 
 async function storing(voyages) {
   const { logbook } = await testLogbook();
-  const stop = voyages.flatMap(({ stops }) => stops);
-  await logbook.write({
-    put: { port: Object.values(ports), cruise: voyages.map(({ cruise }) => cruise), stop },
-  });
+  await logbook.write({ put: recordsOf(voyages) });
   return ({ cruise, stops }) =>
     logbook.read((db) =>
       readForerunners(

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { Port } from '../../src/lib/records/types';
 import { shiftDay } from '../../src/lib/time/days';
+import type { Voyage } from '../../src/lib/voyage/voyage';
 import { aCall, aCruise, aSeaDay, aVoyage } from './records';
 
 const port = (name: string, countryCode: string, lat: number, lon: number, timezone: string): Port => ({
@@ -30,7 +31,7 @@ export const ports = {
   apia: port('Apia', 'WS', -13.83, -171.76, 'Pacific/Apia'),
 };
 
-export type Row = keyof typeof ports | 'sea' | 'empty' | { missed: keyof typeof ports };
+type Row = keyof typeof ports | 'sea' | 'empty' | { missed: keyof typeof ports };
 
 /** A cruise with one row for each of its days. */
 export function sailing(startDate: string, rows: Row[], fields: Parameters<typeof aCruise>[0] = {}) {
@@ -44,6 +45,13 @@ export function sailing(startDate: string, rows: Row[], fields: Parameters<typeo
   });
   return aVoyage(cruise, stops, Object.values(ports));
 }
+
+/** The cruises as records to store. */
+export const recordsOf = (voyages: Voyage[]) => ({
+  port: Object.values(ports),
+  cruise: voyages.map(({ cruise }) => cruise),
+  stop: voyages.flatMap(({ stops }) => stops),
+});
 
 export const at = (instant: string, phoneZone = 'Europe/Berlin') => ({ now: Date.parse(instant), phoneZone });
 

@@ -1,30 +1,69 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { plotVoyages } from '../../lib/chart/plot';
 import type { PortRecord } from '../../services/summary/portRecord';
 import { useWording } from '../../store/device';
-import { gap } from '../../theme/metrics';
+import { READING_WIDTH, gap } from '../../theme/metrics';
 import { BlankSlate } from '../../ui/BlankSlate';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { LongList } from '../../ui/scrolling';
 import { EntryCard } from '../journal/EntryCard';
+import { PhotoRow } from '../photos/PhotoRow';
+import { usePhotoGrid } from '../photos/usePhotoGrid';
+import { CardPart } from './CardPart';
 import { PortHead } from './PortHead';
 import { VisitCard } from './VisitCard';
-import { portRows } from './portRows';
+import { type PortRow, portRows } from './portRows';
 import { useTally } from './useTally';
+
+/** The page's padding, and a card's border and padding, on both sides. */
+const AROUND_PHOTOS = 2 * (gap.l + 1 + gap.m);
+
+function PortItem({ row, photoSize }: { row: PortRow; photoSize: number }): ReactElement {
+  const { t } = useWording();
+  switch (row.kind) {
+    case 'section':
+      return (
+        <View style={styles.section}>
+          <SectionTitle title={t(`atlas.port.${row.section}`)} />
+        </View>
+      );
+    case 'visit':
+      return <VisitCard visit={row} />;
+    case 'photos':
+      return (
+        <CardPart last={row.last} now={row.today}>
+          <View style={styles.photos}>
+            <PhotoRow photos={row.photos} size={photoSize} />
+          </View>
+        </CardPart>
+      );
+    case 'entry':
+      return (
+        <View style={styles.entry}>
+          <EntryCard entry={row.entry} photos={row.photos} />
+        </View>
+      );
+  }
+}
 
 /** The visual record of a destination. */
 export function PortVisits({ record }: { record: PortRecord }): ReactElement {
   const { t } = useWording();
+  const { left, right } = useSafeAreaInsets();
+  const pageWidth = Math.min(READING_WIDTH, useWindowDimensions().width - left - right);
+  const { columns, size } = usePhotoGrid(pageWidth - AROUND_PHOTOS);
   const { visits, visitedPorts } = useTally(record.voyages);
   const plot = useMemo(() => plotVoyages([], visits), [visits]);
-  const rows = useMemo(() => portRows(record, visits), [record, visits]);
+  const rows = useMemo(() => portRows(record, visits, columns), [record, visits, columns]);
   return (
     <LongList
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
+      ItemSeparatorComponent={null}
       ListHeaderComponent={
         <PortHead
           port={record.port}
@@ -33,23 +72,16 @@ export function PortVisits({ record }: { record: PortRecord }): ReactElement {
           photoCount={record.photos.length}
         />
       }
-      ListHeaderComponentStyle={styles.head}
       ListEmptyComponent={
         <BlankSlate icon="anchor" title={t('atlas.port.none')} message={t('atlas.port.noneMessage')} />
       }
-      renderItem={({ item: row }) =>
-        row.kind === 'section' ? (
-          <SectionTitle title={t(`atlas.port.${row.section}`)} />
-        ) : row.kind === 'visit' ? (
-          <VisitCard visit={row} />
-        ) : (
-          <View style={styles.entry}>
-            <EntryCard entry={row.entry} photos={row.photos} />
-          </View>
-        )
-      }
+      renderItem={({ item }) => <PortItem row={item} photoSize={size} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ head: { paddingBottom: gap.s }, entry: { paddingLeft: gap.l } });
+const styles = StyleSheet.create({
+  section: { paddingTop: gap.s },
+  photos: { paddingHorizontal: gap.m, paddingBottom: gap.s },
+  entry: { paddingTop: gap.s, paddingLeft: gap.l },
+});

@@ -67,7 +67,7 @@ export function ScopePill({ voyages, scope, onChange }: Props): ReactElement {
     <Pill
       opensList
       label={label}
-      aria-label={t('atlas.scope.label', { scope: label })}
+      aria-label={t('atlas.scope.label', { name: label })}
       onPress={choose}
       style={styles.pill}
     />

@@ -9,15 +9,13 @@ import { gap } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { Panel } from '../../ui/Panel';
 import { Column, Row } from '../../ui/layout';
-import { PhotoStrip } from '../photos/PhotoStrip';
+import { CardPart } from './CardPart';
 import type { PortRow } from './portRows';
 
-const PHOTO_SIZE = 96;
-
+/** The top of a visit's card. Its photos follow as rows of their own. */
 export function VisitCard({ visit }: { visit: Extract<PortRow, { kind: 'visit' }> }): ReactElement {
-  const { calls, today, photos, excursions } = visit;
+  const { calls, today, excursions, last } = visit;
   const { t, day, stopTimes, exactStay } = useWording();
   const navigation = useNavigation();
   const stay = stayOf(visit);
@@ -28,7 +26,7 @@ export function VisitCard({ visit }: { visit: Extract<PortRow, { kind: 'visit' }
   const facts = [calls.length > 1 && t('atlas.port.turnaround'), ...times].filter(Boolean).join(' · ');
 
   return (
-    <Panel flush highlight={today ? 'now' : undefined}>
+    <CardPart first last={last} now={today}>
       <Column space="none" style={styles.head}>
         <Row wrap style={styles.date}>
           <AppText kind="heading" role="heading" aria-level={3}>
@@ -55,25 +53,20 @@ export function VisitCard({ visit }: { visit: Extract<PortRow, { kind: 'visit' }
           onPress={() => navigation.navigate('Stop', { stopId: stop.id })}
         />
       ))}
-      {photos.length + excursions.length > 0 && (
-        <Column space="m" style={styles.moments}>
-          {excursions.map(({ id, title }) => (
-            <Row key={id} space="m">
-              <Icon name="hiking" tone="primary" />
-              <Column fill>
-                <AppText>{title}</AppText>
-              </Column>
-            </Row>
-          ))}
-          {photos.length > 0 && <PhotoStrip photos={photos} size={PHOTO_SIZE} />}
-        </Column>
-      )}
-    </Panel>
+      {excursions.map(({ id, title }) => (
+        <Row key={id} space="m" style={styles.excursion}>
+          <Icon name="hiking" tone="primary" />
+          <Column fill>
+            <AppText>{title}</AppText>
+          </Column>
+        </Row>
+      ))}
+    </CardPart>
   );
 }
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: gap.m, paddingTop: gap.m },
   date: { justifyContent: 'space-between', rowGap: 0 },
-  moments: { paddingHorizontal: gap.m, paddingBottom: gap.m },
+  excursion: { paddingHorizontal: gap.m, paddingBottom: gap.m },
 });

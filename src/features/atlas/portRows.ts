@@ -1,3 +1,5 @@
+import { chunk, groupBy } from 'es-toolkit/array';
+
 import type { Excursion, JournalEntry, Photo } from '../../lib/records/types';
 import type { PortCall, Visit } from '../../lib/summary/visits';
 import type { PortRecord } from '../../services/summary/portRecord';
@@ -7,35 +9,44 @@ type Section = 'booked' | 'visits' | 'missed';
 /** A port's page as one flat list, since a home port may have a hundred visits. */
 export type PortRow = { key: string } & (
   | { kind: 'section'; section: Section }
-  | { kind: 'visit'; calls: PortCall[]; today: boolean; photos: Photo[]; excursions: Excursion[] }
+  | { kind: 'visit'; calls: PortCall[]; today: boolean; excursions: Excursion[]; last: boolean }
+  | { kind: 'photos'; photos: Photo[]; today: boolean; last: boolean }
   | { kind: 'entry'; entry: JournalEntry; photos: Photo[] }
 );
 
 /** Booked calls, then visits from the latest back, then missed calls. */
-export function portRows(record: PortRecord, visits: readonly Visit[]): PortRow[] {
+export function portRows(record: PortRecord, visits: readonly Visit[], columns: number): PortRow[] {
   const { port, voyages, photos, excursions, entries } = record;
-  const photosOf = (id: string): Photo[] => photos.filter(({ ownerId }) => ownerId === id);
+  const byOwner = groupBy(photos, ({ ownerId }) => `#${ownerId}`);
+  const photosOf = (id: string): Photo[] => byOwner[`#${id}`] ?? [];
 
   function visitRows({ calls, standing }: Pick<Visit, 'calls'> & Partial<Visit>): PortRow[] {
     const stopIds = calls.map(({ stop }) => stop.id);
     const belongs = ({ stopId }: { stopId: string | null }): boolean => stopIds.includes(stopId!);
+    const today = standing === 'today';
+    const grid = chunk(stopIds.flatMap(photosOf), columns);
     return [
       {
         kind: 'visit',
         key: `visit ${stopIds[0]}`,
         calls,
-        today: standing === 'today',
-        photos: stopIds.flatMap(photosOf),
+        today,
         excursions: excursions.filter(belongs),
+        last: !grid.length,
       },
-      ...entries
-        .filter(belongs)
-        .map((entry): PortRow => ({
-          kind: 'entry',
-          key: `entry ${entry.id}`,
-          entry,
-          photos: photosOf(entry.id),
-        })),
+      ...grid.map((row): PortRow => ({
+        kind: 'photos',
+        key: `photos ${row[0]!.id}`,
+        photos: row,
+        today,
+        last: row === grid.at(-1),
+      })),
+      ...entries.filter(belongs).map((entry): PortRow => ({
+        kind: 'entry',
+        key: `entry ${entry.id}`,
+        entry,
+        photos: photosOf(entry.id),
+      })),
     ];
   }
 

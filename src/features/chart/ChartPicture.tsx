@@ -5,7 +5,7 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { type Box, LABEL_FONT_SIZE, placeLabels } from '../../lib/chart/labels';
 import { discsPath, legsPath, smallCountryPins } from '../../lib/chart/marks';
 import type { Pin, Plot } from '../../lib/chart/plot';
-import type { Size, Viewport } from '../../lib/chart/viewport';
+import { type Size, type Viewport, isClose } from '../../lib/chart/viewport';
 import type { Standing } from '../../lib/summary/visits';
 import { useWording } from '../../store/device';
 import { fontFamilies } from '../../theme/metrics';
@@ -24,7 +24,6 @@ interface Props {
 
 /** A lifetime's routes seen from afar are drawn finer, so that the countries still show. */
 const MANY_LEGS = 60;
-const CLOSE_SCALE = 2500;
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 
 export const ChartPicture = memo(function ChartPicture({
@@ -38,7 +37,7 @@ export const ChartPicture = memo(function ChartPicture({
   const { portName } = useWording();
   const size = { width: frame.width + 2 * margin, height: frame.height + 2 * margin };
   const busy = plot.legs.length > MANY_LEGS;
-  const radius = view.scale >= CLOSE_SCALE ? 3.8 : busy ? 2 : 3;
+  const radius = isClose(view) ? 3.8 : busy ? 2 : 3;
   const [sailed, ahead] = partition(plot.legs, (leg) => leg.sailed);
   const discs = (pins: readonly Pin[], wanted: number): string =>
     discsPath(

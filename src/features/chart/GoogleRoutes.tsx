@@ -32,26 +32,24 @@ export function GoogleRoutes({ plot, fitted, onPinsPress, onHold, standIn }: Pro
         onTouchEnd={() => onHold(false)}
         onTouchCancel={() => onHold(false)}
       >
-        {TileMap && (
-          <TileMap
-            centre={unproject(fitted)}
-            zoom={Math.log2(fitted.scale / WORLD_AT_ZOOM_0)}
-            lines={plot.legs.map(({ id, from, to, sailed }) => ({
-              id,
-              ends: [from, to],
-              colour: sailed ? palette.text : palette.primary,
-              width: sailed ? 2 : 1.5,
-            }))}
-            markers={plot.pins.map(({ port, standing }) => ({
-              id: port.id,
-              at: port,
-              label: portName(port),
-              colour: standing === 'booked' ? palette.primary : palette.now,
-            }))}
-            onLoaded={() => setLoaded(true)}
-            onMarkerPress={(id) => onPinsPress(plot.pins.filter(({ port }) => port.id === id))}
-          />
-        )}
+        <TileMap
+          centre={unproject(fitted)}
+          zoom={Math.log2(fitted.scale / WORLD_AT_ZOOM_0)}
+          lines={plot.legs.map(({ id, from, to, sailed }) => ({
+            id,
+            ends: [from, to],
+            colour: sailed ? palette.text : palette.primary,
+            width: sailed ? 2 : 1.5,
+          }))}
+          markers={plot.pins.map(({ port, standing }) => ({
+            id: port.id,
+            at: port,
+            label: portName(port),
+            colour: standing === 'booked' ? palette.primary : palette.now,
+          }))}
+          onLoaded={() => setLoaded(true)}
+          onMarkerPress={(id) => onPinsPress(plot.pins.filter(({ port }) => port.id === id))}
+        />
       </View>
       {!loaded && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.chartSea }]}>{standIn}</View>

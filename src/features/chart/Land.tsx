@@ -20,7 +20,14 @@ export function Land({ view, size, visitedCountries }: Props): ReactElement[] {
         {land ? <Path d={land} fill={chartLand} /> : null}
         {visited ? <Path d={visited} fill={chartVisited} /> : null}
         {borders ? (
-          <Path d={borders} fill="none" stroke={chartSea} strokeWidth={0.8 * point} strokeLinejoin="bevel" />
+          <Path
+            d={borders}
+            fill="none"
+            stroke={chartSea}
+            strokeOpacity={0.7}
+            strokeWidth={0.8 * point}
+            strokeLinejoin="bevel"
+          />
         ) : null}
         {rivers ? (
           <Path

@@ -7,7 +7,7 @@ import { type Pin, type Plot, extentOf } from '../../lib/chart/plot';
 import { type Size, fitViewport } from '../../lib/chart/viewport';
 import { useAtlasPreferences } from '../../store/atlasPreferences';
 import { useWording } from '../../store/device';
-import { TileMap } from '../../ui/platform/TileMap';
+import { canShowTiles } from '../../ui/platform/TileMap';
 import { askToChoose } from '../../ui/sheets/questions';
 import { Chart } from './Chart';
 import { ChartButton } from './ChartButton';
@@ -44,7 +44,7 @@ function MapOrChart({ plot, frame, onHold }: Props & { frame: Size }): ReactElem
 
   const shared = { plot, fitted, onPinsPress, onHold };
   const chart = <Chart {...shared} frame={frame} />;
-  if (!TileMap || !online) return chart;
+  if (!canShowTiles() || !online) return chart;
   return (
     <>
       {prefersChart ? chart : <GoogleRoutes {...shared} standIn={chart} />}

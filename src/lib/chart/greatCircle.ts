@@ -1,4 +1,5 @@
-import { type Point, type Position, RADIANS, project, unwrap } from './mercator';
+import type { Position } from '../ports/distance';
+import { type Point, RADIANS, project, unwrap } from './mercator';
 
 type Vector = [x: number, y: number, z: number];
 

@@ -1,7 +1,7 @@
 import type { Port } from '../records/types';
 import type { Point } from './mercator';
 import type { Pin } from './plot';
-import { type Size, type Viewport, inFrame } from './viewport';
+import { type Size, type Viewport, inFrame, isClose } from './viewport';
 
 export interface Box extends Point, Size {}
 
@@ -16,10 +16,10 @@ export const LABEL_FONT_SIZE = 11;
 const LINE_HEIGHT = 14;
 /** Generous, since text cannot be measured before it is drawn. */
 const LETTER_WIDTH = 6.4;
-const GAP = 7;
+const GAP = 9;
 const PIN_REACH = 4;
-/** Among more pins than this, names would hide the chart. */
-const MOST_PINS = 40;
+/** Among more pins than this, names would hide the routes. */
+const MOST_PINS = { close: 40, far: 10 };
 
 function overlap(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
@@ -48,7 +48,7 @@ export function placeLabels(
   const shown = pins
     .map(({ port, point }) => ({ port, at: inFrame(point, view, size) }))
     .filter(({ at }) => holds(at));
-  if (shown.length > MOST_PINS) return [];
+  if (shown.length > (isClose(view) ? MOST_PINS.close : MOST_PINS.far)) return [];
 
   const side = 2 * PIN_REACH;
   const taken = [

@@ -1,7 +1,4 @@
-export interface Position {
-  lat: number;
-  lon: number;
-}
+import type { Position } from '../ports/distance';
 
 /**
  * A place on the Mercator square. The world is 1 wide, from 180° W, and `y` grows southwards. `x` may run

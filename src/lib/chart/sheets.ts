@@ -13,7 +13,7 @@ export const TILE_SEPARATOR = '|';
 export const SHEET_SCALES = [450, 1350, 4050, 14400] as const;
 const GREATEST_ENLARGEMENT = 1.7;
 
-/* eslint-disable @typescript-eslint/no-require-imports -- a sheet is evaluated when it is first drawn */
+// A sheet is evaluated when it is first drawn.
 const loaders: (() => Sheet)[] = [
   () => require('./sheets/0.generated.json'),
   () => require('./sheets/1.generated.json'),

@@ -17,6 +17,11 @@ export const GREATEST_SCALE = 56_000;
 const LEAST_FITTED_SPAN = 5 / 360;
 const WORLD_MIDDLE: Point = { x: 0.53, y: 0.43 };
 
+/** Whether the view shows a sea rather than a continent. */
+export function isClose({ scale }: Viewport): boolean {
+  return scale >= 3200;
+}
+
 function leastScale({ width }: Size): number {
   return width;
 }

@@ -1,15 +1,25 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 
-import type { Position } from '../../lib/chart/mercator';
+import type { Position } from '../../lib/ports/distance';
 import { useScheme } from '../../theme/usePalette';
-import type { TileMapComponent, TileMapProps } from './tileMapTypes';
+
+interface Props {
+  /** Where the map opens. At zoom 0 the world is 256 points wide, and each step doubles it. */
+  centre: Position;
+  zoom: number;
+  lines: readonly { id: string; ends: readonly Position[]; colour: string; width: number }[];
+  markers: readonly { id: string; at: Position; label: string; colour: string }[];
+  onLoaded: () => void;
+  onMarkerPress: (id: string) => void;
+}
 
 const latLng = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
 
-function GoogleMap({ centre, zoom, lines, markers, onLoaded, onMarkerPress }: TileMapProps): ReactElement {
+/** Mount it only where `canShowTiles`: without its key, the map crashes the app on Android. */
+export function TileMap({ centre, zoom, lines, markers, onLoaded, onMarkerPress }: Props): ReactNode {
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -42,6 +52,4 @@ function GoogleMap({ centre, zoom, lines, markers, onLoaded, onMarkerPress }: Ti
   );
 }
 
-export const TileMap: TileMapComponent = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]
-  ? GoogleMap
-  : null;
+export const canShowTiles = (): boolean => Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;

@@ -1,3 +1,4 @@
-import type { TileMapComponent } from './tileMapTypes';
+import type * as phone from './TileMap';
 
-export const TileMap: TileMapComponent = null;
+export const canShowTiles: typeof phone.canShowTiles = () => false;
+export const TileMap: typeof phone.TileMap = () => null;

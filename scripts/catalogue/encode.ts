@@ -3,9 +3,11 @@ import { round } from 'es-toolkit/math';
 
 import { type NameKind, nameKinds, radix, ranks } from '../../src/lib/ports/place';
 import { fieldEnd, lineEnd } from '../../src/lib/ports/sortedLines';
-import { keysOf, partKeysOf, wordsOf } from '../../src/lib/ports/words';
+import { isFiller, keysOf, partKeysOf, wordsOf } from '../../src/lib/ports/words';
 import { type Entry, bareName } from './entry';
 import { qualifiersOf } from './qualifiers';
+
+const isLocode = (id: string): boolean => /^[A-Z]{2}[A-Z2-9]{3}$/.test(id);
 
 const lineOf = (fields: (string | number)[]): string => fields.join(fieldEnd) + lineEnd;
 
@@ -26,8 +28,9 @@ function keyKindsOf(entry: Entry): Map<string, NameKind> {
   const keys = (names: string[]) => names.map(wordsOf).flatMap(keysOf);
   const parts =
     entry.rank >= ranks.harbour ? [...own, ...entry.aliases].map(wordsOf).flatMap(partKeysOf) : [];
+  const spellings = entry.spellings.filter((name) => !wordsOf(name).every(isFiller));
   const worstFirst: [NameKind, string[]][] = [
-    [nameKinds.spelling, keys(entry.spellings)],
+    [nameKinds.spelling, keys([...spellings, ...(isLocode(entry.id) ? [entry.id] : [])])],
     [nameKinds.part, parts],
     [nameKinds.gateway, keys(entry.gateways)],
     [nameKinds.alias, keys(entry.aliases)],

@@ -24,6 +24,8 @@ const slipPoints = { whole: 6, start: -14 };
 const listedPoints = { whole: 23, start: -6 };
 /** Up to here a word is more often the start of a port than the whole of a village. */
 const shortKey = 3;
+/** A booking may cut a name short, but not to fewer letters than this. */
+const shortenedFrom = 5;
 
 function add(candidates: Candidates, place: Place, hit: Hit): void {
   const hits = candidates.get(place);
@@ -40,7 +42,8 @@ function addName(candidates: Candidates, { key, kind, place }: Name, typed: stri
     });
     return;
   }
-  const isObscure = key.length <= shortKey && (place.rank < ranks.harbour || kind === nameKinds.spelling);
+  const isWeak = place.rank < ranks.harbour || kind === nameKinds.spelling || kind === nameKinds.part;
+  const isObscure = isWeak && key.length <= shortKey;
   const fit = kind === nameKinds.part ? 'part' : 'whole';
   add(candidates, place, { fit, words, points: isObscure ? 8 : wholePoints[kind] });
 }
@@ -53,7 +56,9 @@ export function addNamed(candidates: Candidates, query: Query): void {
     const isTelling = (phrase.words & query.telling) !== 0;
     for (const typed of phrase.keys) {
       const names = namesEqualTo(typed);
-      const isEnough = phrase.words === query.all || (isTelling && typed.length >= shortKey);
+      const isEnough = query.typing
+        ? phrase.words === query.all || (isTelling && typed.length >= shortKey)
+        : isTelling && typed.length >= shortenedFrom;
       if (isEnough && settledStart !== phrase.start) {
         names.push(...namesStartingWith(typed, 'ports'));
         if (phrase.isLast && typed.length >= shortKey) names.push(...namesStartingWith(typed, 'towns'));
@@ -82,14 +87,19 @@ export function addListed(candidates: Candidates, query: Query, ownPlaces: reado
 const maxSlipPhrases = 6;
 
 /** Ports whose name the query holds but for a slip of the finger. */
-export function addMistyped(candidates: Candidates, query: Query, typing: boolean): void {
+export function addMistyped(candidates: Candidates, query: Query): void {
+  let understood = query.qualifying;
+  candidates.forEach((hits, place) => {
+    if (place.rank >= ranks.cruisePort)
+      for (const hit of hits) if (hit.fit === 'whole') understood |= hit.words;
+  });
   const phrases = query.phrases.filter(
     ({ keys, words }) =>
-      keys[0]!.length > shortKey && words & query.telling & ~query.qualifying && countOf(words) <= 4,
+      keys[0]!.length > shortKey && words & query.telling & ~understood && countOf(words) <= 4,
   );
   for (const { keys, words, isLast } of phrases.slice(0, maxSlipPhrases)) {
     const typed = keys.at(-1)!;
-    for (const { key, kind, place } of namesLike(typed, typing && isLast)) {
+    for (const { key, kind, place } of namesLike(typed, query.typing && isLast)) {
       const points = isSlipOf(typed, key, 1)
         ? slipPoints.whole
         : isSlipOf(typed, key, 2)

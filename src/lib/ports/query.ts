@@ -20,6 +20,8 @@ export interface Qualifier {
 }
 
 export interface Query {
+  /** It comes from the picker, so it may stop anywhere. A booking's line is complete. */
+  typing: boolean;
   /** By their first word, and then the longest first. */
   phrases: Phrase[];
   qualifiers: Qualifier[];
@@ -72,5 +74,5 @@ export function readQuery(text: string, typing: boolean): Query {
   }
   const qualifiers = phrases.flatMap((phrase) => qualifiersOf(phrase, typing));
   const qualifying = qualifiers.reduce((set, { words, halfTyped }) => (halfTyped ? set : set | words), 0);
-  return { phrases, qualifiers, all, telling, qualifying };
+  return { typing, phrases, qualifiers, all, telling, qualifying };
 }

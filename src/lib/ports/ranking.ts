@@ -1,7 +1,7 @@
 import type { Port } from '../records/types';
 import type { Candidates, Fit, Hit } from './candidates';
 import { nauticalMiles } from './distance';
-import type { Place } from './place';
+import { type Place, ranks } from './place';
 import { type Query, type WordSet, countOf } from './query';
 
 export interface Preferences {
@@ -18,57 +18,95 @@ export interface Ranked {
   strays: WordSet;
 }
 
+/** What the query says about where the place lies. */
+interface Whereabouts {
+  spelledOut: Map<string, WordSet>;
+  halfTyped: Map<string, WordSet>;
+  /** Cruise ports named after the first word: "Lindos, Rhodes" means Lindos. */
+  neighbours: { place: Place; words: WordSet }[];
+}
+
 /** By rank: four sizes of town, a harbour, a cruise port, a regular call, a hub. */
 const rankPoints = [0, 1, 2, 4, 8, 17, 24, 26];
-const strayCost = 26;
-/** On top of that, where the stray word names a country or state in which the place does not lie. */
-const elsewhereCost = 14;
-const fillerCost = 3;
-/** A name that is all fillers counts for little beside a word that tells. */
-const fillerNameCost = 20;
+/** The port is usually named first, and its surroundings after it. */
+const firstWordPoints = 2;
 const visitedPoints = 7;
 const nearPoints = 18;
 /** The distance at which half of `nearPoints` is left: about a night's sailing. */
 const nearMiles = 350;
+const neighbourMiles = 35;
 
-function rankOne(place: Place, hits: Hit[], query: Query, qualified: Map<string, WordSet>): Ranked {
-  let around = 0;
-  if (qualified.size > 0) for (const id of place.qualifiers) around |= qualified.get(id) ?? 0;
-  let best: Ranked | undefined;
-  for (const hit of hits) {
-    let explained = hit.words | around;
-    // "Rome (Civitavecchia)" holds two names of one place.
-    for (const other of hits) {
-      if (!(other.words & hit.words) && (other.fit !== 'start' || other.words > query.all >> 1)) {
-        explained |= other.words;
-      }
-    }
-    const strays = query.telling & ~explained;
-    const isFillerName = !(hit.words & query.telling) && query.telling & ~query.qualifying;
-    const score =
-      hit.points +
-      rankPoints[place.rank]! +
-      // The port is usually named first, and its surroundings after it.
-      (hit.words & 1) * 2 -
-      strayCost * countOf(strays) -
-      (strays & query.qualifying ? elsewhereCost : 0) -
-      fillerCost * countOf(query.all & ~query.telling & ~explained) -
-      (isFillerName ? fillerNameCost : 0);
-    if (!best || score > best.score) best = { place, score, fit: hit.fit, strays };
+const costs = {
+  stray: 26,
+  /** On top of that, where the stray word names a country or state in which the place does not lie. */
+  elsewhere: 14,
+  filler: 5,
+  /** A name that is all fillers counts for little beside a word that tells. */
+  fillerName: 20,
+  /** A word that fits only as the start of a qualifier, or as a neighbour's name. */
+  loose: 6,
+};
+
+function whereaboutsIn(query: Query, candidates: Candidates): Whereabouts {
+  const whereabouts: Whereabouts = { spelledOut: new Map(), halfTyped: new Map(), neighbours: [] };
+  for (const { id, words, halfTyped } of query.qualifiers) {
+    const found = halfTyped ? whereabouts.halfTyped : whereabouts.spelledOut;
+    found.set(id, (found.get(id) ?? 0) | words);
   }
-  return best!;
+  if (query.all === 1) return whereabouts;
+  candidates.forEach((hits, place) => {
+    if (place.rank < ranks.cruisePort) return;
+    const words = hits.reduce((all, hit) => (hit.fit === 'whole' ? all | hit.words : all), 0);
+    // One that also answers to the first word is the call itself, as in "Tokyo (Yokohama)".
+    if (words && !(words & 1)) whereabouts.neighbours.push({ place, words });
+  });
+  return whereabouts;
 }
 
-/** The best first. */
+function wordsFitting({ qualifiers }: Place, found: Map<string, WordSet>): WordSet {
+  let words = 0;
+  if (found.size > 0)
+    for (let index = 0; index < qualifiers.length; index++) words |= found.get(qualifiers[index]!) ?? 0;
+  return words;
+}
+
+function rankHit(place: Place, hit: Hit, hits: Hit[], query: Query, whereabouts: Whereabouts): Ranked {
+  let explained = hit.words;
+  let loose = 0;
+  if (explained !== query.all) {
+    explained |= wordsFitting(place, whereabouts.spelledOut);
+    loose = wordsFitting(place, whereabouts.halfTyped);
+    // "Rome (Civitavecchia)" holds two names of one place. Only the last word may be half typed.
+    for (const { fit, words } of hits) {
+      if (!(words & hit.words) && (fit !== 'start' || words > query.all >> 1)) explained |= words;
+    }
+    for (const { place: other, words } of hit.fit === 'whole' ? whereabouts.neighbours : []) {
+      if (words > hit.words && nauticalMiles(other.port, place.port) < neighbourMiles) loose |= words;
+    }
+    loose &= ~explained;
+  }
+  const left = query.all & ~(explained | loose);
+  const strays = left & query.telling;
+  let score = hit.points + rankPoints[place.rank]! + (hit.words & 1 ? firstWordPoints : 0);
+  if (left) score -= costs.stray * countOf(strays) + costs.filler * countOf(left & ~strays);
+  if (loose) score -= costs.loose;
+  if (strays & query.qualifying) score -= costs.elsewhere;
+  if (!(hit.words & query.telling) && query.telling & ~query.qualifying) score -= costs.fillerName;
+  return { place, score, fit: hit.fit, strays };
+}
+
+const bestFirst = (a: Ranked, b: Ranked): number => b.score - a.score;
+
 export function rank(candidates: Candidates, query: Query, { near, visitedIds }: Preferences): Ranked[] {
-  const qualified = new Map<string, WordSet>();
-  for (const { id, words } of query.qualifiers) qualified.set(id, (qualified.get(id) ?? 0) | words);
+  const whereabouts = whereaboutsIn(query, candidates);
   const ranked: Ranked[] = [];
   candidates.forEach((hits, place) => {
-    const entry = rankOne(place, hits, query, qualified);
-    if (visitedIds?.has(place.port.id)) entry.score += visitedPoints;
-    if (near) entry.score += nearPoints / (1 + nauticalMiles(near, place.port) / nearMiles);
-    ranked.push(entry);
+    const best = hits
+      .map((hit) => rankHit(place, hit, hits, query, whereabouts))
+      .reduce((better, next) => (next.score > better.score ? next : better));
+    if (visitedIds?.has(place.port.id)) best.score += visitedPoints;
+    if (near) best.score += nearPoints / (1 + nauticalMiles(near, place.port) / nearMiles);
+    ranked.push(best);
   });
-  return ranked.sort((a, b) => b.score - a.score);
+  return ranked.sort(bestFirst);
 }

@@ -29,7 +29,7 @@ export function prepareSearch(): void {
   slipShelves();
 }
 
-function search(query: Query, options: SearchOptions, typing: boolean): Ranked[] {
+function search(query: Query, options: SearchOptions): Ranked[] {
   const candidates: Candidates = new Map();
   const ownPlaces = options.ownPorts?.map(ownPlace) ?? [];
   addNamed(candidates, query);
@@ -38,31 +38,33 @@ function search(query: Query, options: SearchOptions, typing: boolean): Ranked[]
   const ranked = rank(candidates, query, options);
   const isAnswered = ranked.some(({ place, strays }) => !strays && place.rank >= ranks.cruisePort);
   if (isAnswered) return ranked;
-  addMistyped(candidates, query, typing);
+  addMistyped(candidates, query);
   return rank(candidates, query, options);
 }
 
 /** The ports that a half-typed name, an itinerary's line or a country's name may mean, the likeliest first. */
 export function searchPorts(text: string, options: SearchOptions = {}): Port[] {
-  const ranked = search(readQuery(text, true), options, true);
+  const ranked = search(readQuery(text, true), options);
   // Beside places that fit every word, those that fit only some are clutter.
   const fitting = ranked[0]?.strays === 0 ? ranked.filter(({ strays }) => !strays) : ranked;
   return fitting.slice(0, options.limit ?? defaultLimit).map(({ place }) => place.port);
 }
 
 function isPlausible({ place, fit, strays }: Ranked, query: Query): boolean {
-  if (!strays) return fit === 'whole' || (query.telling !== 0 && place.rank >= ranks.cruisePort);
+  const isCruisePort = place.rank >= ranks.cruisePort;
+  if (query.telling === 0) return isCruisePort && fit === 'whole';
+  if (!strays) return isCruisePort || fit === 'whole';
   const explained = countOf(query.telling & ~strays);
   if (fit !== 'whole' || explained === 0) return false;
-  return place.rank >= ranks.cruisePort
-    ? countOf(strays) <= explained + 2
-    : !(strays & query.qualifying) && countOf(strays) <= explained;
+  if (isCruisePort) return countOf(strays) <= explained + 2;
+  // Many a common word is a village somewhere, so a town must open the line and not be placed elsewhere.
+  return !(strays & (query.qualifying | 1)) && countOf(strays) <= explained;
 }
 
 /** The port that one line of a booking names. */
 export function matchPort(text: string, options: SearchOptions = {}): PortMatch {
   const query = readQuery(text, false);
-  const [best, ...others] = search(query, options, false).filter((entry) => isPlausible(entry, query));
+  const [best, ...others] = search(query, options).filter((entry) => isPlausible(entry, query));
   if (!best) return { port: null, sure: false };
   const { port } = best.place;
   const hasRival = others.some(

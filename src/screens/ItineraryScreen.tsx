@@ -1,8 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { ItineraryEditor } from '../features/itinerary/ItineraryEditor';
+import { useRead, useReadOnce } from '../hooks/useRead';
+import { voyageRead } from '../store/commonReads';
+import { knownPortsRead } from '../store/knownPorts';
+import { AbsentPage } from '../ui/Page';
 
-export function ItineraryScreen(_: StaticScreenProps<{ cruiseId: string }>): ReactElement {
-  return <Page title="Itinerary" />;
+export function ItineraryScreen({ route }: StaticScreenProps<{ cruiseId: string }>): ReactElement {
+  const voyage = useReadOnce(voyageRead(route.params.cruiseId));
+  const known = useRead(knownPortsRead());
+  if (!voyage || !known) return <AbsentPage record={voyage === null ? null : undefined} leading="close" />;
+  return <ItineraryEditor voyage={voyage} known={known} />;
 }

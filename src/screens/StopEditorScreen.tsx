@@ -1,10 +1,21 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Page } from '../ui/Page';
+import { StopEditor } from '../features/stopEditor/StopEditor';
+import { useRead, useReadOnce } from '../hooks/useRead';
+import { voyageRead } from '../store/commonReads';
+import { knownPortsRead } from '../store/knownPorts';
+import { AbsentPage } from '../ui/Page';
 
-export function StopEditorScreen(
-  _: StaticScreenProps<{ cruiseId: string; stopId?: string; day?: string }>,
-): ReactElement {
-  return <Page title="StopEditor" />;
+export function StopEditorScreen({
+  route,
+}: StaticScreenProps<{ cruiseId: string; stopId?: string; day?: string }>): ReactElement {
+  const { cruiseId, stopId, day } = route.params;
+  const voyage = useReadOnce(voyageRead(cruiseId));
+  const known = useRead(knownPortsRead());
+  if (voyage === undefined || !known) return <AbsentPage record={undefined} leading="close" />;
+
+  const stop = voyage?.stops.find(({ id }) => id === stopId);
+  if (!voyage || (stopId && !stop)) return <AbsentPage record={null} leading="close" />;
+  return <StopEditor voyage={voyage} known={known} stop={stop} day={day} />;
 }

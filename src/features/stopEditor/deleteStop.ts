@@ -4,8 +4,7 @@ import { currentWording } from '../../store/device';
 import { belongingsOf, removeStop } from '../../store/stopEdits';
 import { askToChoose, askToConfirm } from '../../ui/sheets/questions';
 import { attempt, showToast } from '../../ui/toasts';
-
-export type NamedStop = Pick<PlacedStop, 'id' | 'kind' | 'label' | 'port' | 'dayDate'>;
+import type { NamedStop } from '../ports/namedStop';
 
 function lossesOf({ photos, excursions }: Belongings): string | false {
   const { t } = currentWording();

@@ -1,0 +1,84 @@
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { useEditor } from '../../hooks/useEditor';
+import { NO_EDITS } from '../../lib/itinerary/edits';
+import { itineraryRows } from '../../lib/itinerary/rows';
+import { draftOf } from '../../lib/itinerary/stopDraft';
+import type { Voyage } from '../../lib/voyage/voyage';
+import type { KnownPorts } from '../../services/logbook/knownPorts';
+import { useWording } from '../../store/device';
+import { gap } from '../../theme/metrics';
+import { AppText } from '../../ui/AppText';
+import { LongList } from '../../ui/scrolling';
+import { attempt } from '../../ui/toasts';
+import { EditorPage } from '../drafts/EditorPage';
+import { DayRow } from './DayRow';
+import type { Desk, ItineraryForm, Run } from './desk';
+import { saveForm } from './saveForm';
+import { useOpenRow } from './useOpenRow';
+
+/** Lets the last day scroll up as far as any other while it is typed in. */
+const ROOM_BELOW = 0.75;
+
+export function ItineraryEditor({ voyage, known }: { voyage: Voyage; known: KnownPorts }): ReactElement {
+  const { t, clock } = useWording();
+  const { height } = useWindowDimensions();
+  const { id: cruiseId, startDate, endDate } = voyage.cruise;
+  const latest = useRef<Desk>(null);
+  const editor = useEditor<ItineraryForm>({
+    title: 'itinerary.title',
+    initial: () => ({ edits: NO_EDITS, typed: {} }),
+    save: (form) => saveForm(latest.current!, form),
+  });
+  const { edits, typed } = editor.value;
+
+  const itinerary = useMemo(
+    () => ({ startDate, endDate, stops: voyage.stops.map((stop) => draftOf(stop, clock)) }),
+    [startDate, endDate, voyage.stops, clock],
+  );
+  const rows = useMemo(() => itineraryRows(itinerary, edits), [itinerary, edits]);
+  const { openKey, open, list, keyboardHolder } = useOpenRow(rows);
+  useLayoutEffect(() => {
+    latest.current = { cruiseId, itinerary, rows, known, change: editor.change, open };
+  });
+  const run = useCallback<Run>(
+    (action, ...args) => void attempt(async () => action(latest.current!, ...args)),
+    [],
+  );
+
+  // A new array makes the list sort its cells by type again, which keeps the open row's cell for it alone.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const data = useMemo(() => [...rows], [rows, openKey]);
+  const withMonth = startDate.slice(0, 7) !== endDate.slice(0, 7);
+  return (
+    <EditorPage editor={editor}>
+      {keyboardHolder}
+      <LongList
+        ref={list}
+        data={data}
+        keyExtractor={({ key }) => key}
+        getItemType={({ key, kind }) => (key === openKey ? 'open' : kind)}
+        ListHeaderComponent={
+          <AppText kind="caption" tone="muted" style={styles.hint}>
+            {t(rows.some(({ kind }) => kind === 'empty') ? 'itinerary.hint' : 'itinerary.hintTimes')}
+          </AppText>
+        }
+        ListFooterComponent={<View style={{ height: openKey ? height * ROOM_BELOW : 0 }} />}
+        renderItem={({ item: row }) => (
+          <DayRow
+            row={row}
+            open={row.key === openKey}
+            typed={typed[row.day] ?? ''}
+            insists={row.key === openKey && editor.faults.edits !== undefined}
+            known={known}
+            withMonth={withMonth}
+            run={run}
+          />
+        )}
+      />
+    </EditorPage>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingBottom: gap.s } });

@@ -1,0 +1,89 @@
+import { omit } from 'es-toolkit/object';
+
+import { withPatch, withPlace, withRemoval, withStop } from '../../lib/itinerary/edits';
+import { NO_BELONGINGS, holdsMore } from '../../lib/itinerary/removal';
+import {
+  type EmptyRow,
+  type ItineraryRow,
+  type StopRow,
+  nextCallRow,
+  nextEmptyRow,
+} from '../../lib/itinerary/rows';
+import { type StopPatch, asCallAt, blankStop, isUnmatched } from '../../lib/itinerary/stopDraft';
+import type { Day } from '../../lib/time/days';
+import { tick } from '../../services/device/haptics';
+import { newId } from '../../services/device/ids';
+import { belongingsOf } from '../../store/stopEdits';
+import { namedStop, portById } from '../ports/namedStop';
+import { addOwnPort } from '../ports/ownPortSheet';
+import { pickPort } from '../ports/pickPort';
+import { askToRemoveStop } from '../stopEditor/deleteStop';
+import type { Desk } from './desk';
+
+export function openRow({ open }: Desk, rowKey?: string): void {
+  open(rowKey);
+}
+
+export function typeOn({ change }: Desk, day: Day, text: string): void {
+  change(({ typed }) => ({ typed: text ? { ...typed, [day]: text } : omit(typed, [day]) }));
+}
+
+export function addStop({ change, itinerary, cruiseId }: Desk, day: Day, patch: StopPatch): void {
+  const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
+  change(({ edits, typed }) => ({ edits: withStop(itinerary, edits, stop), typed: omit(typed, [day]) }));
+  tick();
+}
+
+export function skipDay({ open, rows }: Desk, { day }: EmptyRow): void {
+  open(nextEmptyRow(rows, day)?.key);
+}
+
+/** Gives the day its stop, and moves on to the next empty one. */
+export function fillDay(desk: Desk, row: EmptyRow, patch: StopPatch): void {
+  skipDay(desk, row);
+  addStop(desk, row.day, patch);
+}
+
+export async function fillWithOwnPort(desk: Desk, row: EmptyRow, name: string): Promise<void> {
+  const port = await addOwnPort(name, portById(row.nearId, desk.known));
+  if (port) fillDay(desk, row, asCallAt(port.id));
+}
+
+export async function fillFromPicker(desk: Desk, row: EmptyRow, query: string): Promise<void> {
+  const port = await pickPort({ query, near: portById(row.nearId, desk.known) });
+  if (port) fillDay(desk, row, asCallAt(port.id));
+}
+
+export function patchStop({ change, itinerary }: Desk, id: string, patch: StopPatch): void {
+  change(({ edits }) => ({ edits: withPatch(itinerary, edits, id, patch) }));
+}
+
+export function moveToNextCall({ open, rows }: Desk, { key }: StopRow): void {
+  open(nextCallRow(rows, key)?.key);
+}
+
+export async function changePort(desk: Desk, { stop, nearId }: StopRow): Promise<void> {
+  const port = await pickPort({
+    query: isUnmatched(stop) ? stop.label : '',
+    near: portById(nearId, desk.known),
+  });
+  if (port) patchStop(desk, stop.id, asCallAt(port.id));
+}
+
+export async function addCall(desk: Desk, row: Exclude<ItineraryRow, EmptyRow>): Promise<void> {
+  const port = await pickPort({ near: portById(row.stop.portId ?? row.nearId, desk.known) });
+  if (port) addStop(desk, row.day, asCallAt(port.id));
+}
+
+export function moveUp({ change, itinerary }: Desk, { stop, place }: StopRow): void {
+  change(({ edits }) => ({ edits: withPlace(itinerary, edits, stop, place - 1) }));
+}
+
+/** Asks first where something hangs on the stop. Nothing is deleted until the itinerary is saved. */
+export async function removeRow({ change, itinerary, known }: Desk, { stop }: StopRow): Promise<void> {
+  const held = await belongingsOf(stop.id);
+  const removal = holdsMore(held, NO_BELONGINGS)
+    ? await askToRemoveStop(namedStop(stop, known), held)
+    : { id: stop.id, withEntries: false, told: held };
+  if (removal) change(({ edits }) => ({ edits: withRemoval(itinerary, edits, removal) }));
+}

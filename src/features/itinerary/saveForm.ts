@@ -1,0 +1,97 @@
+import type { SaveOutcome } from '../../hooks/useEditor';
+import { type ItineraryEdits, withRemoval, withStop, withoutRemoval } from '../../lib/itinerary/edits';
+import { holdsMore } from '../../lib/itinerary/removal';
+import type { ItineraryRow } from '../../lib/itinerary/rows';
+import { blankStop, stayFaults } from '../../lib/itinerary/stopDraft';
+import { newId } from '../../services/device/ids';
+import { currentWording } from '../../store/device';
+import { belongingsOf, saveItinerary } from '../../store/stopEdits';
+import { askToChoose } from '../../ui/sheets/questions';
+import { namedStop } from '../ports/namedStop';
+import { askToRemoveStop } from '../stopEditor/deleteStop';
+import type { Desk, ItineraryForm } from './desk';
+
+const MOST_NAMES_LISTED = 5;
+
+/** Only what this save would write can block it. */
+function faultyRow({ rows }: Desk, { added, changed }: ItineraryEdits): ItineraryRow | undefined {
+  const written = new Set([...added, ...changed.filter(({ patch }) => patch.stay)].map(({ id }) => id));
+  return rows.find(
+    (row) =>
+      row.kind === 'stop' &&
+      written.has(row.stop.id) &&
+      (row.outside || Object.keys(stayFaults(row.stop)).length > 0),
+  );
+}
+
+/** Asks what becomes of text that was typed without picking a port. Undefined goes back to it. */
+async function withUnpicked(
+  desk: Desk,
+  { edits, typed }: ItineraryForm,
+): Promise<ItineraryEdits | undefined> {
+  const { t, day } = currentWording();
+  const unpicked = desk.rows.flatMap((row) => {
+    const name = row.kind === 'empty' && typed[row.day]?.trim();
+    return name ? { ...row, name } : [];
+  });
+  if (!unpicked[0]) return edits;
+
+  const names = unpicked
+    .slice(0, MOST_NAMES_LISTED)
+    .map((row) => t('itinerary.unpicked.name', { name: row.name, day: day(row.day, 'dayMonth') }));
+  if (unpicked.length > MOST_NAMES_LISTED) names.push('…');
+  desk.open();
+  const answer = await askToChoose({
+    title: t('itinerary.unpicked.title', { count: unpicked.length }),
+    message: t('itinerary.unpicked.message', { names: names.join(', ') }),
+    choices: [
+      { value: 'pick', icon: 'search', label: t('itinerary.unpicked.pick') },
+      {
+        value: 'keep',
+        icon: 'outlined-flag',
+        label: t('itinerary.unpicked.keep'),
+        detail: t('itinerary.unpicked.keepDetail'),
+      },
+      { value: 'drop', icon: 'backspace', label: t('itinerary.unpicked.drop'), destructive: true },
+    ],
+  });
+  if (answer === 'drop') return edits;
+  if (answer === 'pick') desk.open(unpicked[0].key);
+  if (answer !== 'keep') return undefined;
+  return unpicked.reduce(
+    (sofar, row) =>
+      withStop(desk.itinerary, sofar, { ...blankStop(newId(), desk.cruiseId, row.day), label: row.name }),
+    edits,
+  );
+}
+
+/**
+ * A removed stop may have gained photos or entries since: from another device, or under an old draft.
+ * That is asked about anew, and a refusal brings the stop back.
+ */
+async function withRemovalsAgreed(desk: Desk, edits: ItineraryEdits): Promise<ItineraryEdits | undefined> {
+  let agreed = edits;
+  for (const { id, told } of edits.removed) {
+    const stop = desk.itinerary.stops.find((each) => each.id === id);
+    const held = await belongingsOf(id);
+    if (!stop || !holdsMore(held, told)) continue;
+    const removal = await askToRemoveStop(namedStop(stop, desk.known), held);
+    if (!removal) {
+      desk.change((form) => ({ edits: withoutRemoval(form.edits, id) }));
+      return undefined;
+    }
+    agreed = withRemoval(desk.itinerary, agreed, removal);
+  }
+  return agreed;
+}
+
+export async function saveForm(desk: Desk, form: ItineraryForm): Promise<SaveOutcome> {
+  const faulty = faultyRow(desk, form.edits);
+  if (faulty) {
+    desk.open(faulty.key);
+    return { faults: { edits: 'faults.invalid' } };
+  }
+  const settled = await withUnpicked(desk, form);
+  const edits = settled && (await withRemovalsAgreed(desk, settled));
+  return edits ? saveItinerary(edits) : { stay: true };
+}

@@ -1,0 +1,48 @@
+import { AS_SEA_DAY, type StopDraft, blankStop, draftOf, stayFaults } from '../../lib/itinerary/stopDraft';
+import type { FieldFaults } from '../../lib/records/check';
+import { dayField } from '../../lib/records/fields';
+import type { Cruise } from '../../lib/records/types';
+import { type Day, clampDay, eachDay } from '../../lib/time/days';
+import type { PlacedStop, Voyage } from '../../lib/voyage/voyage';
+import { newId } from '../../services/device/ids';
+import type { StopEdit } from '../../services/logbook/stopEdits';
+import { currentWording } from '../../store/device';
+
+/** A port's fields are kept while "Sea day" is chosen, so that switching back loses nothing. */
+export interface StopForm extends StopDraft, Omit<StopEdit, 'after'> {
+  seaLabel: string;
+}
+
+/** The day that was asked for, or else the first without a stop. */
+function dayForNewStop({ cruise: { startDate, endDate }, stops }: Voyage, asked?: string): Day {
+  const taken = new Set(stops.map(({ dayDate }) => dayDate));
+  const day = dayField.safeParse(asked).data ?? eachDay(startDate, endDate).find((each) => !taken.has(each));
+  return clampDay(day ?? endDate, startDate, endDate);
+}
+
+export function startingForm(voyage: Voyage, stop?: PlacedStop, day?: string): StopForm {
+  const before = stop
+    ? draftOf(stop, currentWording().clock)
+    : blankStop(newId(), voyage.cruise.id, dayForNewStop(voyage, day));
+  const labels = before.kind === 'sea' ? { label: '', seaLabel: before.label } : { seaLabel: '' };
+  return { ...before, ...labels, before, place: null };
+}
+
+export function editOf({ before, place, seaLabel, ...draft }: StopForm): StopEdit {
+  return {
+    before,
+    place,
+    after: draft.kind === 'sea' ? { ...draft, ...AS_SEA_DAY, label: seaLabel } : draft,
+  };
+}
+
+export function formFaults(stop: StopDraft, { startDate, endDate }: Cruise): FieldFaults {
+  const [stay] = Object.values(stayFaults(stop));
+  return {
+    ...(stop.kind === 'port' && !stop.portId && !stop.label && { portId: 'faults.port' }),
+    ...((stop.dayDate < startDate || stop.dayDate > endDate) && {
+      dayDate: 'itinerary.faults.outsideCruise',
+    }),
+    ...(stay && { stay }),
+  };
+}

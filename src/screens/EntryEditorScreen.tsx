@@ -1,10 +1,24 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type StaticScreenProps, useRoute } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
-import { Page } from '../ui/Page';
+import { EntryEditor } from '../features/journal/EntryEditor';
+import { useReadOnce } from '../hooks/useRead';
+import { voyageRead } from '../store/commonReads';
+import { draftKey, useDrafts } from '../store/drafts';
+import { entryRead } from '../store/journal';
+import { AbsentPage } from '../ui/Page';
 
-export function EntryEditorScreen(
-  _: StaticScreenProps<{ cruiseId: string; entryId?: string; stopId?: string }>,
-): ReactElement {
-  return <Page title="EntryEditor" />;
+export function EntryEditorScreen({
+  route: { params },
+}: StaticScreenProps<{ cruiseId: string; entryId?: string; stopId?: string }>): ReactElement {
+  const voyage = useReadOnce(voyageRead(params.cruiseId));
+  const stored = useReadOnce(entryRead(params.entryId ?? ''));
+  const key = draftKey(useRoute());
+  // Unsaved writing outlives an entry that was deleted elsewhere, and saving brings it back.
+  const [hasDraft] = useState(() => useDrafts.getState().drafts.has(key));
+
+  if (!voyage) return <AbsentPage record={voyage} leading="close" />;
+  if (stored === undefined || (!stored && params.entryId && !hasDraft))
+    return <AbsentPage record={stored} leading="close" />;
+  return <EntryEditor voyage={voyage} stored={stored} stopId={params.stopId} />;
 }

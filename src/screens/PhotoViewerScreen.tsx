@@ -1,8 +1,18 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useLayoutEffect } from 'react';
 
-import { Page } from '../ui/Page';
+import { PhotoViewer } from '../features/photos/PhotoViewer';
+import { useRead } from '../hooks/useRead';
+import { photosOfRead } from '../store/photos';
+import { AbsentPage } from '../ui/Page';
 
-export function PhotoViewerScreen(_: StaticScreenProps<{ ownerId: string; photoId: string }>): ReactElement {
-  return <Page title="PhotoViewer" />;
+export function PhotoViewerScreen({
+  route,
+}: StaticScreenProps<{ ownerId: string; photoId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const photos = useRead(photosOfRead(route.params.ownerId));
+  // On iOS a swipe to the right would otherwise go back, not to the previous photo.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  if (!photos?.length) return <AbsentPage record={photos && null} leading="close" />;
+  return <PhotoViewer photos={photos} opensAt={route.params.photoId} />;
 }

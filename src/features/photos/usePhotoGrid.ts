@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TOUCH_TARGET, gap } from '../../theme/metrics';
+import { READING_WIDTH, TOUCH_TARGET, gap } from '../../theme/metrics';
 
 const MIN_COLUMNS = 3;
 const SMALLEST_TILE = 108;
@@ -11,4 +13,11 @@ export function usePhotoGrid(width: number): { columns: number; size: number } {
     const columns = Math.max(MIN_COLUMNS, Math.floor((width + gap.s) / (SMALLEST_TILE + gap.s)));
     return { columns, size: Math.max(TOUCH_TARGET, Math.floor((width + gap.s) / columns) - gap.s) };
   }, [width]);
+}
+
+/** The tiles' size on a page that has the whole window. It is known before the first layout. */
+export function usePagePhotoSize(): number {
+  const { left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return usePhotoGrid(Math.min(width - left - right, READING_WIDTH) - 2 * gap.l).size;
 }

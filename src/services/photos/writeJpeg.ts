@@ -1,6 +1,5 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { Fault } from '../../lib/fault';
 import { type PixelSize, type Rendition, fitInto } from '../../lib/photos/sizes';
 import { documents } from '../files/documents';
 
@@ -10,9 +9,7 @@ export async function writeJpeg(sourceUri: string, path: string, rendition: Rend
   let original: ImageRef | undefined;
   let copy: ImageRef | undefined;
   try {
-    original = await context.renderAsync().catch((cause: unknown) => {
-      throw new Fault('photos.unreadable', { count: 1 }, { cause });
-    });
+    original = await context.renderAsync();
     const size = fitInto(original, rendition);
     copy = await context.resize(size).renderAsync();
     const saved = await copy.saveAsync({ format: SaveFormat.JPEG, compress: rendition.quality });

@@ -1,15 +1,10 @@
-import { Fault } from '../../lib/fault';
 import { fitInto } from '../../lib/photos/sizes';
 import { documents } from '../files/documents';
 import type * as phone from './writeJpeg';
 
 // In a browser, expo-image-manipulator resizes pixel by pixel in script, which freezes the page for seconds.
 export const writeJpeg: typeof phone.writeJpeg = async (sourceUri, path, rendition) => {
-  const original = await fetch(sourceUri)
-    .then(async (source) => createImageBitmap(await source.blob()))
-    .catch((cause: unknown) => {
-      throw new Fault('photos.unreadable', { count: 1 }, { cause });
-    });
+  const original = await createImageBitmap(await (await fetch(sourceUri)).blob());
   const size = fitInto(original, rendition);
   const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d')!;

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { Swipe } from '../../lib/photos/zoom';
+import type { Photo } from '../../lib/records/types';
+import { useWording } from '../../store/device';
+import { deletePhoto, reorderPhoto } from '../../store/photos';
+import { IconButton } from '../../ui/IconButton';
+import { Page } from '../../ui/Page';
+import { askToConfirm } from '../../ui/sheets/questions';
+import { attempt } from '../../ui/toasts';
+import { PhotoPager } from './PhotoPager';
+import { askForPosition } from './askForPosition';
+
+/** `photos` is never empty. */
+export function PhotoViewer({
+  photos,
+  opensAt,
+}: {
+  photos: readonly Photo[];
+  opensAt: string;
+}): ReactElement {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  // The id follows a photo that is moved. The position picks the successor of one that is deleted.
+  const [seen, setSeen] = useState({ id: opensAt, index: 0 });
+  const found = photos.findIndex(({ id }) => id === seen.id);
+  const index = found < 0 ? Math.min(seen.index, photos.length - 1) : found;
+  const photo = photos[index]!;
+  if (photo.id !== seen.id || index !== seen.index) setSeen({ id: photo.id, index });
+
+  function turn(swipe: Swipe): void {
+    if (swipe === 'close') return navigation.goBack();
+    const neighbour = photos[index + (swipe === 'next' ? 1 : -1)];
+    if (neighbour) setSeen({ id: neighbour.id, index });
+  }
+
+  async function move(): Promise<void> {
+    const position = await askForPosition(photos, index);
+    if (position !== undefined && position !== index) await attempt(() => reorderPhoto(photo, position));
+  }
+
+  async function remove(): Promise<void> {
+    const sure = await askToConfirm({
+      title: t('photos.deleteTitle'),
+      message: t('photos.deleteMessage'),
+      action: t('common.delete'),
+      destructive: true,
+    });
+    if (sure && (await attempt(() => deletePhoto(photo))) && photos.length === 1) navigation.goBack();
+  }
+
+  return (
+    <Page
+      fullWidth
+      leading="close"
+      title={t('photos.countOf', { count: index + 1, total: photos.length })}
+      actions={
+        <>
+          {photos.length > 1 && <IconButton icon="low-priority" label={t('photos.move')} onPress={move} />}
+          <IconButton icon="delete-outline" label={t('photos.delete')} onPress={remove} />
+        </>
+      }
+    >
+      <PhotoPager photos={photos} index={index} onSwipe={turn} />
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { type DraftPhoto, type WaitingPhoto, isCopied } from '../photos/newPhotos';
+import { numbered } from '../photos/order';
+import { MAX_ENTRY_PHOTOS, NEUTRAL_MOOD } from '../records/schemas';
+import type { JournalEntry, RecordFields } from '../records/types';
+import { dayOf } from '../time/days';
+import type { EntryWithPhotos } from './journalRows';
+import type { Placement } from './placement';
+
+const PLACEMENT = ['stopId', 'time', 'timezone'] as const;
+const WRITTEN = [...PLACEMENT, 'mood', 'text'] as const;
+type Written = Pick<JournalEntry, (typeof WRITTEN)[number]>;
+
+/** What the editor holds. Drafts store it as it is, so a new field needs a default. */
+export interface EntryForm extends Written {
+  id: string;
+  cruiseId: string;
+  photos: readonly DraftPhoto[];
+  /** The entry as the editor found it, or null for a new one. It tells the user's changes from sync's. */
+  opened: (Written & { photoIds: readonly string[] }) | null;
+}
+
+export function blankForm(id: string, cruiseId: string, placement: Placement): EntryForm {
+  return { id, cruiseId, ...placement, mood: NEUTRAL_MOOD, text: '', photos: [], opened: null };
+}
+
+export function formOf({ entry, photos }: EntryWithPhotos): EntryForm {
+  return {
+    ...pick(entry, ['id', 'cruiseId', ...WRITTEN]),
+    photos: photos.map((photo) => pick(photo, ['id', 'localUri', 'takenAt', 'width', 'height'])),
+    opened: { ...pick(entry, WRITTEN), photoIds: photos.map(({ id }) => id) },
+  };
+}
+
+/** A new entry that says nothing yet. A mood alone is an entry. */
+export function isBlank({ opened, text, mood, photos }: EntryForm): boolean {
+  return !opened && !text.trim() && mood === NEUTRAL_MOOD && !photos.length;
+}
+
+export function roomForPhotos(photos: readonly DraftPhoto[]): number {
+  return Math.max(0, MAX_ENTRY_PHOTOS - photos.length);
+}
+
+export function withPicked(photos: readonly DraftPhoto[], picked: readonly WaitingPhoto[]): DraftPhoto[] {
+  return [...photos, ...picked.slice(0, roomForPhotos(photos))];
+}
+
+export function photoFilesOf({ photos }: EntryForm): string[] {
+  return photos.map(({ localUri }) => localUri);
+}
+
+export function entryOf(form: EntryForm): RecordFields<'entry'> {
+  return { ...pick(form, ['id', 'cruiseId', ...WRITTEN]), dayDate: dayOf(form.time) };
+}
+
+/** The user's own additions, removals and order, on top of the photos that are stored by now. */
+function mergePhotos(
+  edited: readonly DraftPhoto[],
+  openedIds: readonly string[],
+  stored: readonly DraftPhoto[],
+): readonly DraftPhoto[] {
+  const editedIds = edited.map(({ id }) => id);
+  if (isEqual(editedIds, openedIds)) return stored;
+  return [
+    ...edited.flatMap((photo) =>
+      openedIds.includes(photo.id) ? stored.filter(({ id }) => id === photo.id) : photo,
+    ),
+    ...stored.filter(({ id }) => !openedIds.includes(id) && !editedIds.includes(id)),
+  ];
+}
+
+/** A draft can be days old. The placement, mood and photos that the user left alone stay as they are by now. */
+export function caughtUp(form: EntryForm, stored: EntryWithPhotos | null): EntryForm {
+  const { opened } = form;
+  if (!opened) return form;
+  const current = stored ? formOf(stored) : { ...form, photos: [] };
+  const leftAlone = [PLACEMENT, ['mood'] as const].flatMap((fields) =>
+    isEqual(pick(form, fields), pick(opened, fields)) ? fields : [],
+  );
+  return {
+    ...form,
+    ...pick(current, leftAlone),
+    photos: mergePhotos(form.photos, opened.photoIds, current.photos),
+  };
+}
+
+export function photoRecordsOf({ id, cruiseId, photos }: EntryForm): RecordFields<'photo'>[] {
+  return numbered(photos.filter(isCopied)).map((photo) => ({
+    ...photo,
+    cruiseId,
+    ownerType: 'journal',
+    ownerId: id,
+  }));
+}

@@ -1,0 +1,54 @@
+import { groupBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { type EntryForm, caughtUp, entryOf, photoRecordsOf } from '../../lib/journal/entryForm';
+import type { EntryWithPhotos } from '../../lib/journal/journalRows';
+import type { Database } from '../db/database';
+import { selectRecord, selectRecords } from '../db/records';
+import { keepingSyncedText } from '../sync/openEditors';
+import type { Logbook } from './logbook';
+import { IN_USERS_ORDER, readPhotosOf } from './photos';
+
+export async function readJournal(db: Database, cruiseId: string): Promise<EntryWithPhotos[]> {
+  const entries = await selectRecords(db, 'entry', 'WHERE cruiseId = ?', [cruiseId]);
+  const photos = await selectRecords(
+    db,
+    'photo',
+    `WHERE cruiseId = ? AND entryId IS NOT NULL ${IN_USERS_ORDER}`,
+    [cruiseId],
+  );
+  // Prefixed, since an imported id could be a name such as `constructor`.
+  const byEntry = groupBy(photos, ({ ownerId }) => `#${ownerId}`);
+  return entries.map((entry) => ({ entry, photos: byEntry[`#${entry.id}`] ?? [] }));
+}
+
+export async function readEntry(db: Database, entryId: string): Promise<EntryWithPhotos | null> {
+  const entry = await selectRecord(db, 'entry', entryId);
+  return entry && { entry, photos: await readPhotosOf(db, entryId) };
+}
+
+/** Where sync changed the text too while it was being edited, both versions are kept. */
+export async function saveEntry(
+  logbook: Logbook,
+  edited: EntryForm,
+  newId: () => string,
+): Promise<{ keptBoth: boolean }> {
+  let keptBoth = false;
+  await logbook.write(async (db) => {
+    const stored = await readEntry(db, edited.id);
+    const form = caughtUp(edited, stored);
+    const stop = form.stopId === null ? null : await selectRecord(db, 'stop', form.stopId);
+    const own = { ...entryOf(form), stopId: stop?.id ?? null };
+    const entry = form.opened ? await keepingSyncedText(db, own, form.opened.text, newId) : [own];
+    keptBoth = entry.length > 1;
+
+    const photos = photoRecordsOf(form);
+    const [before, after] = [(stored?.photos ?? []).map(({ id }) => id), photos.map(({ id }) => id)];
+    return {
+      // A deletion leaves a gap in the numbers, and closing it would stamp photos that nobody moved.
+      put: { entry, photo: isEqual(before, after) ? [] : photos },
+      remove: { photo: before.filter((id) => !after.includes(id)) },
+    };
+  });
+  return { keptBoth };
+}

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import type { EntryForm } from '../lib/journal/entryForm';
+import type { JournalEntry } from '../lib/records/types';
+import { newId } from '../services/device/ids';
+import { appLogbook } from '../services/logbook/appLogbook';
+import { readEntry, readJournal, saveEntry } from '../services/logbook/journal';
+import { draftKey, dropDraft } from './drafts';
+import { defineRead } from './readCache';
+
+export const journalRead = defineRead(['entry', 'photo'], readJournal);
+export const entryRead = defineRead(['entry', 'photo'], readEntry);
+
+/** Tells the user's own new entry from one that sync brings, which must not move a list. */
+export const useJustSaved = create<{ entryId?: string }>(() => ({}));
+
+export function storeEntry(form: EntryForm): Promise<{ keptBoth: boolean }> {
+  useJustSaved.setState({ entryId: form.id });
+  return saveEntry(appLogbook(), form, newId);
+}
+
+export async function deleteEntry({ id, cruiseId }: JournalEntry): Promise<void> {
+  await appLogbook().write({ remove: { entry: [id] } });
+  await dropDraft(draftKey({ name: 'EntryEditor', params: { cruiseId, entryId: id } }));
+}

@@ -1,9 +1,8 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 
-import { type ClockTime, type Day, type WallTime, dayOf } from '../lib/time/days';
+import { type ClockTime, type Day, type WallTime, dayOf, localNoon } from '../lib/time/days';
 import type { Locale } from './locale';
 
 /** Patterns for day-first English, month-first English and German. */
@@ -35,7 +34,7 @@ export function dateWording({ language, monthFirst, hour12 }: Locale): DateWordi
   const column = language === 'de' ? 2 : monthFirst ? 1 : 0;
   const options = { locale: language === 'de' ? de : enUS };
   const day: DateWording['day'] = (value, style = 'date') =>
-    format(new UTCDateMini(Date.parse(dayOf(value))), PATTERNS[style][column], options);
+    format(localNoon(dayOf(value)), PATTERNS[style][column], options);
 
   return {
     day,

@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
-import type { Day } from '../../lib/time/days';
+import { type Day, localNoon } from '../../lib/time/days';
 import { useWording } from '../../store/device';
 import { pickDate } from '../platform/pickDate';
 import type { FieldProps } from './FieldFrame';
@@ -16,12 +15,12 @@ export interface DayFieldProps extends FieldProps {
   near?: Day;
 }
 
-/** The system's date picker. It works in the phone's zone, so days go in and out at local noon. */
+/** Opens the system's date picker. */
 export function DayField({ value, onChange, near, ...frame }: DayFieldProps): ReactElement {
   const { t, day } = useWording();
   async function pick(): Promise<void> {
     const opensAt = value || near;
-    const picked = await pickDate(frame.label, opensAt ? parseISO(`${opensAt}T12:00`) : new Date());
+    const picked = await pickDate(frame.label, opensAt ? localNoon(opensAt) : new Date());
     if (picked) onChange(format(picked, 'yyyy-MM-dd'));
   }
   return (

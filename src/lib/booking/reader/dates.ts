@@ -1,6 +1,6 @@
-import { Chrono, de, en } from 'chrono-node';
+import { Chrono, type ParsedResult, de, en } from 'chrono-node';
 
-import { LETTER, WEEKDAYS, words } from './words';
+import { LETTER, WEEKDAYS, weekdayNumber } from './words';
 
 /** A date as the text has it. */
 export interface Mention {
@@ -19,26 +19,35 @@ const LEAP_YEAR = 2000;
 const MONTH = String.raw`(?:j[aä]n|feb|m[aä]r|mrz|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]{0,6}(?!${LETTER})`;
 const ORDINAL = String.raw`(?:st|nd|rd|th|\.)?`;
 const YEAR = String.raw`(?:19|20)\d\d(?![\d:])`;
+const SHORT_YEAR = String.raw`(?:[/-]| ?'|| (?=[23]\d(?! uhr| n| day| tag)))(?<shortYear>\d\d)(?![:.]\d| ?[ap]m)`;
+const LAST_DAY = String.raw` ?- ?(?<lastDay>\d\d?)(?=,? ${YEAR}|[\t\n:])`;
 const SHAPES = [
+  // 2027-05-17
   String.raw`(?<year>${YEAR})[-/](?<isoMonth>\d\d)[-/](?<isoDay>\d\d)`,
+  // 17.05.2027, 17.05. and 5/17/27
   String.raw`(?<first>\d\d?)(?<mark>[./-])(?<second>\d\d?)(?:\k<mark>(?<numericYear>${YEAR}|\d\d(?!:))|\.)?`,
-  String.raw`(?<day>\d\d?)${ORDINAL}(?: of |[ /-])?(?<month>${MONTH})\.?(?:,?[ /-]?(?<longYear>${YEAR})|(?:[/-]| ?'|| (?=[23]\d))(?<shortYear>\d\d)(?![:.]\d| ?[ap]m| ${LETTER}))?`,
-  String.raw`(?<leadingMonth>${MONTH})\.?[ -]?(?<laterDay>\d\d?)(?![:.]\d)(?:st|nd|rd|th)?(?: ?- ?(?<lastDay>\d\d?)(?=,? ${YEAR}|[\t\n:]))?(?:,?[ -]?(?<laterYear>${YEAR}))?`,
+  // 17th May, 17. Mai 2027 and 17MAY27
+  String.raw`(?<day>\d\d?)${ORDINAL}(?: of |[ /-])?(?<month>${MONTH})\.?(?:,?[ /-]?(?<longYear>${YEAR})|${SHORT_YEAR})?`,
+  // May 17 and May 17-24, 2027
+  String.raw`(?<leadingMonth>${MONTH})\.?[ -]?(?<laterDay>\d\d?)(?![:.]\d)(?:st|nd|rd|th)?(?:${LAST_DAY})?(?:,?[ -]?(?<laterYear>${YEAR}))?`,
 ];
+const WEEKDAY = String.raw`(?<weekday>${WEEKDAYS.join('|')})\.?,?\s?(?:the |den |der )?`;
+/** The "10." of "10. bis 17. Mai". */
+const FIRST_DAY = String.raw`(?<!(?:day|tag|deck) )(?<firstDay>\d\d?)${ORDINAL} ?(?:-|(?<=\.)/|&|to|bis(?: zum)?) ?(?=\d\d?(?:\.\d|${ORDINAL} ?${MONTH}))`;
 const DATE = new RegExp(
-  String.raw`(?<!${LETTER}|\d|\d[.,:/])(?:(?<weekday>${WEEKDAYS.join('|')})\.?,?\s?(?:the |den |der )?)?` +
-    String.raw`(?:(?<firstDay>\d\d?)${ORDINAL} ?(?:-|/(?<=\./)|&|to|bis(?: zum)?) ?(?=\d\d?(?:\.\d|${ORDINAL} ?${MONTH})))??` +
-    String.raw`(?:${SHAPES.join('|')})(?!\d)`,
+  String.raw`(?<!${LETTER}|\d|\d[.:/])(?:${WEEKDAY})?(?:${FIRST_DAY})?(?:${SHAPES.join('|')})(?!\d)`,
   'gi',
 );
-const WEEKDAY_WORDS = WEEKDAYS.map((names) => words(names));
 
 // The shapes cut each date out of its row, since chrono would take a neighbouring cell for a year
 // or a time. Without its refiners it reads that one date and no more.
 const calendar = new Chrono({ parsers: [...en.strict.parsers, ...de.strict.parsers], refiners: [] });
 
 function readMonthDay(written: string): string | null {
-  const date = calendar.parse(written).find(({ text }) => text === written)?.start;
+  const read = (form: string): ParsedResult | undefined =>
+    calendar.parse(form).find(({ text }) => text === form);
+  // German puts a point after the day.
+  const date = (read(written) ?? read(written.replace(' ', '. ')))?.start;
   if (!date) return null;
   return [date.get('month'), date.get('day')].map((part) => String(part).padStart(2, '0')).join('-');
 }
@@ -74,7 +83,7 @@ export function findDates(text: string, monthFirst: boolean, known: Map<string, 
     }
     const digits = parts.year ?? parts.numericYear ?? parts.longYear ?? parts.shortYear ?? parts.laterYear;
     const year = digits ? Number(digits.padStart(4, '20')) : null;
-    const weekday = parts.weekday ? WEEKDAY_WORDS.findIndex((name) => name.test(parts.weekday!)) : null;
+    const weekday = parts.weekday ? weekdayNumber(parts.weekday) : null;
     const [at, end] = [match.index, match.index + match[0].length];
     const inMonth = (day: string): string => `${monthDay.slice(0, 3)}${day.padStart(2, '0')}`;
     const [from, to] = [

@@ -18,13 +18,13 @@ const SHIP_AS_VALUE = new RegExp(String.raw`^(?:ms |m/[sv] )?${PROPER_NAME}`, 'u
 const SHIP_IN_PROSE = [
   new RegExp(String.raw`(?<!\p{L})((?:M/?[SVY]|S\.?S\.?|ms) ${PROPER_NAME})`, 'gu'),
   new RegExp(
-    String.raw`(?:[Aa]board|[Oo]n ?board|[Aa]n Bord (?:der|des|von)|[Ss]hip,?|Schiff) (?:the )?["„“]?(${PROPER_NAME})`,
+    String.raw`(?:[Aa]board|(?:[Ss]ail|[Ss]ailing|[Cc]ruise|[Vv]oyage) on(?! (?:\p{L}+day|\p{L}+ \d))|[Oo]n ?board|[Aa]n Bord (?:der|des|von)|[Ss]hip,?|Schiff) (?:the )?["„“]?(${PROPER_NAME})`,
     'gu',
   ),
 ];
 const CABIN_NUMBER = String.raw`(?<![a-z\d.,/-]|deck )([A-Z]{0,2}-?\d{3,5}[A-Z]?)(?![\d/]|[.,:]\d| ?(?:€|EUR|sq))`;
 const CABIN_AFTER_WORD = new RegExp(
-  String.raw`(?:cabin|stateroom|suite|kabine|\broom(?<!hotel.{0,64}))[^\n$€£]{0,60}?${CABIN_NUMBER}`,
+  String.raw`(?:cabin|stateroom|suite|kabine|\bkab\.|\broom(?<!hotel.{0,64}))[^\n$€£]{0,60}?${CABIN_NUMBER}`,
   'i',
 );
 const CABIN_AS_VALUE = new RegExp(`^${CABIN_NUMBER}`, 'i');

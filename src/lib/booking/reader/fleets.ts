@@ -1,7 +1,7 @@
 import { LETTER } from './words';
 
 const NOT_A_SHIP =
-  'cruis|line|kreuzfahrt|crociere|ocean|river|fluss|voyage|travel|reise|club|yacht|booking|buchung|guest|team|app\\b|gmbh|fjord|coast|sea\\b|maya|rica|brava|del\\b|plus|premier';
+  'cruis|line|waterways|kreuzfahrt|crociere|ocean|river|fluss|voyage|travel|reise|club|yacht|booking|buchung|guest|team|app\\b|gmbh|fjord|coast|sea\\b|maya|rica|brava|del\\b|plus|premier';
 /** The word after a brand, as in "Costa Toscana". */
 const OWN_NAME = `(?!${NOT_A_SHIP})${LETTER}{3,20}`;
 

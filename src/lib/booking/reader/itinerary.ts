@@ -47,7 +47,8 @@ function heaviestRun(rows: Row[]): Row[] {
 
 function samePort(a: Row | undefined, b: Row | undefined): boolean {
   if (!a || !b || a.place.kind === 'sea' || b.place.kind === 'sea') return false;
-  return nameParts(a.place.text)[0] === nameParts(b.place.text)[0];
+  const [one, other] = [a.place.text, b.place.text];
+  return one === other || nameParts(one)[0] === nameParts(other)[0];
 }
 
 /** A lone, unlabelled time is told by the row's neighbours, or else left out. */

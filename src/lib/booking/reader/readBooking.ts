@@ -1,38 +1,27 @@
 import { maxBy } from 'es-toolkit/array';
 
-import { type Day, dayNumber, dayOf, daysBetween } from '../../time/days';
+import { dayOf, daysBetween } from '../../time/days';
 import { type BookedStop, type Booking, bookingSchema } from '../booking';
 import { type Mention, findDates } from './dates';
 import { findCabin, findCruiseLine, findShip } from './facts';
 import { type Itinerary, itineraryOf } from './itinerary';
+import { markerSets } from './markers';
 import { type Page, pageOf } from './page';
-import { type Marker, findRows, layouts } from './rows';
+import { findRows, layouts } from './rows';
 import { type Span, fitsWeekday, statedNights, statedSpan, withYears } from './span';
 import { findTokens } from './tokens';
 import { words } from './words';
 
-const DAY_NUMBER =
-  /\b(?:days?|tage?) ?(\d{1,3})(?: ?[-&] ?(\d{1,3})(?![\d:.]| ?[ap]m))?|^(\d{1,3})(?:\.? tag|[.):]?(?=\s))/gim;
-const MAX_DAY_NUMBERS = 400;
-const CABIN = words('cabins?|staterooms?|~suite|~kabine~');
+const CABIN = words('cabins?|staterooms?|~suite|~kabine~|kab');
 const ADVERTISES = words(
   'newsletter|unsubscribe|abbestellen|book (?:now|by)|jetzt buchen|quotation|quote|unverbindlich~|(?:from|ab) [$£€]?[\\d.,]{2,8} ?(?:€|pp|per person|p\\. ?p)',
 );
 const CONFIRMS = words(
   'confirm(?:ed|ation)|~bestätig~|invoice|rechnung|(?:booking|reservation) (?:n[or]|number|ref~|id)|buchungsn~',
 );
+const CRUISE = words('cruises?|~kreuzfahrt~|voyage|sail~');
+const HOTEL = words('hotel~|parking|parkplatz');
 const FERRY = words('ferry|ferries|~fähre|fähr~|vehicle|fahrzeug');
-
-function numberedDays({ text }: Page, start: Day | undefined): Marker[] {
-  if (!start) return [];
-  return [...text.matchAll(DAY_NUMBER)]
-    .slice(0, MAX_DAY_NUMBERS)
-    .flatMap(({ index, 1: first, 2: last, 3: bare }) =>
-      [first ?? bare, last].flatMap((number, offset) =>
-        number ? [{ at: index + offset, day: dayNumber(start) + Number(number) - 1 }] : [],
-      ),
-    );
-}
 
 /** Embarkation and disembarkation alone are no itinerary. */
 function isItinerary({ stops, weight }: Itinerary): boolean {
@@ -62,12 +51,9 @@ function settle(stops: BookedStop[], { start, end }: Span, nights: number | null
 function readDates(page: Page, mentions: Mention[]): Span & Itinerary {
   const dates = withYears(page, mentions);
   const nights = statedNights(page);
-  const stated = statedSpan(dates, nights);
+  const stated = statedSpan(page, dates, nights);
   const tokens = findTokens(page, mentions);
-  const readings = [
-    dates.map(({ at, day }) => ({ at, day: dayNumber(day) })),
-    numberedDays(page, stated.start),
-  ].flatMap((markers) =>
+  const readings = markerSets(page, dates, stated.start).flatMap((markers) =>
     layouts.map((layout) => {
       const { stops, weight } = itineraryOf(findRows(page, tokens, markers, layout));
       // Any date-first list reads almost as well with each place moved on a day.
@@ -102,7 +88,8 @@ export function readBooking(pasted: string): Booking | null {
 
   const cabin = findCabin(page);
   const isOffer = ADVERTISES.test(page.text) && !cabin && !CONFIRMS.test(page.text);
-  const isCruise = stops.length > 2 || (CABIN.test(page.text) && !FERRY.test(page.text));
+  const isAboard = CABIN.test(page.text) || (CRUISE.test(page.text) && !HOTEL.test(page.text));
+  const isCruise = stops.length > 2 || (isAboard && !FERRY.test(page.text));
   if (isOffer || !isCruise) return null;
   const booking = {
     cruiseLine: findCruiseLine(page, ship),

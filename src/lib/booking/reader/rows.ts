@@ -1,15 +1,9 @@
 import { takeWhile } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
+import type { Marker } from './markers';
 import type { Page } from './page';
 import type { Token, Tokens } from './tokens';
-
-/** Where the text turns to another day: a date, or "Day 4". */
-export interface Marker {
-  at: number;
-  /** As `dayNumber` counts, since rows are compared many times over. */
-  day: number;
-}
 
 /** One place on one day. */
 export interface Row extends Marker {
@@ -45,8 +39,13 @@ function callsOf(tokens: Token[]): Pick<Row, 'place' | 'times'>[] {
     tokens.slice(tokens.indexOf(first)),
     (token) => isPlace(token) && token.line <= first.line + 1,
   );
+  const inLine = tokens.filter(({ line }) => line === first.line);
+  // In a sentence the port may come last, after other capitalised words and the times.
+  const closing = inLine.filter((token) => isSure(token) || isTime(token)).at(-1);
   const place =
-    names.find(({ kind, line }) => kind === 'sea' && line === first.line) ?? names.find(isSure) ?? first;
+    names.find(({ kind, line }) => kind === 'sea' && line === first.line) ??
+    [...names, closing ?? first].find(isSure) ??
+    first;
 
   const calls = [{ place, times: [] as Token[] }];
   for (const [index, token] of tokens.entries()) {

@@ -21,12 +21,15 @@ export interface Span {
 }
 
 const ELSEWHERE = words(`${TRAVEL}|${ASIDE}`);
+const FEE = /^[^\n]*(?:%|percent|prozent)/i;
 const SURE_START = words(`${EMBARKS}|sail|sails|sailing|saildate`);
 const START = words(
   `${DEPARTS}|start~|begin~|~beginn|anreise~|abreise~|(?:cruise|voyage) date|reisedatum|~termin|from|von`,
 );
 const SURE_END = words(DISEMBARKS);
-const END = words(`${ARRIVES}|return~|ends?|ending|~ende|endet|rückkehr|rückreise|abreise~|to|bis`);
+const END = words(
+  `${ARRIVES}|return~|back|zurück|ends?|ending|~ende|endet|rückkehr|rückreise|abreise~|to|bis`,
+);
 const RANGE_JOINT = /^[\s,]{0,3}(?:-|→|to|until|till|through|thru|bis(?: zum)?|)\s{0,3}$/i;
 const NIGHTS =
   /(?<![\d.,])(\d{1,3})[ -]?(?:nights?|nts|nächte|übernachtungen)|(?:nights|nächte):?[ \t](\d{1,3})(?![\d.])/i;
@@ -94,12 +97,15 @@ export function statedNights({ text }: Page): number | null {
   return match && Number(match[1] ?? match[2]);
 }
 
-export function statedSpan(dates: Dated[], nights: number | null): Span {
-  const own = dates.filter(({ label }) => !ELSEWHERE.test(label));
+export function statedSpan(page: Page, dates: Dated[], nights: number | null): Span {
+  const around = (at: number, before: number, after: number): string =>
+    page.text.slice(Math.max(0, at - before), at + after);
+  const own = dates.filter(({ label, end }) => !ELSEWHERE.test(label) && !FEE.test(around(end, 0, 40)));
   const first =
     own.find(({ label }) => SURE_START.test(label)) ??
     own.find(({ opensRange }) => opensRange) ??
-    own.find(({ label }) => START.test(label));
+    own.find(({ label }) => START.test(label)) ??
+    own.find(({ at }) => NIGHTS.test(around(at, 60, 60)));
   if (!first) return {};
 
   const follows = ({ day }: Dated): boolean =>
@@ -109,10 +115,12 @@ export function statedSpan(dates: Dated[], nights: number | null): Span {
     (date, index) => dates[index - 1]?.opensRange && dates[index - 1]?.day === first.day && follows(date),
   );
   const afterNights = nights ? shiftDay(first.day, nights) : undefined;
+  const isNextLine = ({ at, day }: Dated): boolean =>
+    [1, 2].includes(page.lineAt(at) - page.lineAt(first.at)) && daysBetween(first.day, day) < 40;
   const last =
     later.find(({ label }) => SURE_END.test(label)) ??
     rangeEnds[0] ??
     later.find(({ day }) => day === afterNights) ??
-    (afterNights ? undefined : later.find(({ label }) => END.test(label)));
+    (afterNights ? undefined : (later.find(({ label }) => END.test(label)) ?? later.find(isNextLine)));
   return { start: first.day, end: last?.day ?? afterNights };
 }

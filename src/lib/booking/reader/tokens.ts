@@ -21,15 +21,17 @@ export interface Tokens {
   countBefore: Uint16Array;
 }
 
-const MAX_LOOKUPS = 400;
+/** Both lie above what a real confirmation has, and bound the work on any other text. */
+const MAX_OF_A_KIND = 1500;
+const MAX_LOOKUPS = 800;
 const CLOCK =
-  /(?<![a-z\d]|\d[.,:])(?:\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\b\.?|uhr|h\b)|\d\d?[:.]\d\d(?::00)?(?!\d)|(?:[01]\d|2[0-3])(?:00|15|30|45|59)(?!\d)|\d\d?(?= ?(?:-|bis) ?\d\d? uhr)|(?:12 )?noon|midnight|mitternacht)/gi;
+  /(?<![a-z\d]|\d[.:])(?:\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\b\.?|uhr|h\b)|\d\d?[:.]\d\d(?::00)?(?!\d)|(?:[01]\d|2[0-3])(?:00|15|30|45|59)(?!\d)|\d\d?(?= ?(?:-|bis) ?\d\d? uhr)|(?:12 )?noon|midnight|mitternacht)/gi;
 const ASIDES = words(ASIDE, 'g');
 const TRAVELS = words(TRAVEL, 'g');
 const SEA = words(AT_SEA, 'g');
 const FLIGHT_NUMBER =
   /\b(?:[A-Z]{2,3}|[A-Z]\d) ?(?!\d?\d(?:00|30)\b)[1-9]\d{2,3}\b(?=.{0,40}(?: to | nach | - |>|→))/g;
-const PRICE = /[€$£] ?\d|\d ?(?:€|EUR|USD|CHF)/g;
+const PRICE = /[€$£] ?[\d.,]{1,12}|\d[\d.,]{0,12} ?(?:€|EUR|USD|CHF)/g;
 const NOT_THE_SHIPS_TIME = words(
   `(?:${EMBARKS}|check-?in|all aboard|on board by|alle (?:mann )?an bord|last tender)[^\\t\\d,)]{0,16}$`,
 );
@@ -38,13 +40,13 @@ const ROLE = words(
   'g',
 );
 const FILLER = words(
-  `${ARRIVES}|${DEPARTS}|${EMBARKS}|${DISEMBARKS}|${WEEKDAYS.join('|').replace(/\|(?:di|do)\b/g, '')}|dock(?:ed|s|ing)?|tender~|anchored|overnight|` +
+  `${ARRIVES}|${DEPARTS}|${EMBARKS}|${DISEMBARKS}|${WEEKDAYS.join('|')}|dock(?:ed|s|ing)?|tender~|anchored|overnight|` +
     'über nacht|übernacht~|liegezeit~|reede|check-?in|all aboard|in port|ports? of call|(?:days?|tag) ?\\d{1,3}|\\d\\d?\\. tag|on|in|you|your|we|sie|ihr~|wir|from|von|nach|tba|n/a',
   'g',
 );
 const HEADING =
   /^(?:port|hafen|date|datum|day|tag|time|zeit|the|am|a|at|der|die|das|itinerary|route|location|ort|.)$/i;
-const WORD = String.raw`\p{Lu}[\p{L}'’-]{0,30}(?:(?<=\b\p{L}{1,3})\.)?`;
+const WORD = String.raw`(?:\p{Lu}\.){0,2}\p{Lu}[\p{L}'’-]{0,30}(?:(?<=(?<!\p{L})\p{L}{1,2}|Ste|Pto|Sta)\.)?`;
 const JOINT = String.raw`(?:\)?, | \(| ?/ ?| (?:(?:de|del|della|d[aio]s?|l[ae]s?|of|the|at|am|im|and|&) ){0,2}(?:d['’])?)`;
 const NAME = new RegExp(String.raw`(?<!\p{L})${WORD}(?:${JOINT}${WORD}){0,7}\)?`, 'gu');
 
@@ -93,9 +95,10 @@ export function findTokens(page: Page, dates: Mention[]): Tokens {
     pattern: RegExp,
     read: (text: string, at: number) => Pick<Token, 'kind' | 'text'> | null,
   ): void => {
+    let taken = 0;
     rest = rest.replace(pattern, (text: string, at: number) => {
-      const token = read(text, at);
-      if (token) tokens.push({ ...token, at, line: page.lineAt(at) });
+      const token = taken++ < MAX_OF_A_KIND ? read(text, at) : null;
+      if (token) tokens.push({ kind: token.kind, text: token.text, at, line: page.lineAt(at) });
       return '\t'.repeat(text.length);
     });
   };
@@ -106,7 +109,8 @@ export function findTokens(page: Page, dates: Mention[]): Tokens {
   take(FLIGHT_NUMBER, (text) => ({ kind: 'travel', text }));
   take(SEA, (text) => ({ kind: 'sea', text }));
   take(CLOCK, (text, at) => clockToken(page, text, at));
-  take(FILLER, () => null);
+  // A small "di" or "do" joins the parts of a name.
+  rest = rest.replace(FILLER, (text) => (/^d[io]$/.test(text) ? text : '\t'.repeat(text.length)));
   const known = new Map<string, boolean>();
   take(NAME, (text) => placeToken(text, known));
   tokens.sort((a, b) => a.at - b.at);

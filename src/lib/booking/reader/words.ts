@@ -22,6 +22,12 @@ export const WEEKDAYS = [
   'sat(?:urday)?|sa(?:mstag)?',
 ];
 
+const WEEKDAY_WORDS = WEEKDAYS.map((names) => words(names));
+
+export function weekdayNumber(name: string): number {
+  return WEEKDAY_WORDS.findIndex((weekday) => weekday.test(name));
+}
+
 export const ARRIVES = 'arr|arriv~|ankunft~|ankommen|an|eta|reach~|erreich~';
 export const DEPARTS =
   'dep|depart~|abfahrt~|ab|etd|sail|sails|sailing|sailaway|leav~|ablegen|auslaufen|legt|verl[aä]ss~';
@@ -34,6 +40,6 @@ export const AT_SEA =
 export const TRAVEL = 'flights?|fly|flying|airlines?|air|~flug|~flüge|hotel~|parking|parkplatz|bahn|train';
 /** Money, paperwork and things to do, whose dates and times are not the ship's. */
 export const ASIDE =
-  'pay~|paid|due|deposit|balance|total|cancel~|insurance|issued|printed|booked on|booking date|date of booking|sent|born|birth|dob|' +
+  'pay~|paid|due|deposit|balance|total|cancel~|insurance|issued|printed|booked(?: on)?(?=:? ?(?:$|\\t))|booking date|date of booking|sent|born|birth|dob|' +
   'passports?|expir~|opens|excursions?|tours?|dining|dinner|transfers?|~zahlung~|zahlbar|fällig|restbetrag|~preis|storn~|' +
   'rücktritt~|~versicherung|gebucht am|(?:buchungs|rechnungs|beleg|druck|geburts)datum|geb|gültig|~ausflug|~ausflüge|tischzeit|schrieb|wrote';

@@ -12,6 +12,8 @@ import { answerAsStandIn } from './standIn';
 
 /** JSON may spend twelve bytes on one character. */
 const MAX_BODY_BYTES = MAX_BOOKING_LENGTH * 12 + 1024;
+const WARM_UP =
+  'Ship: Iona – cabin 410\n1 May 2027 Kiel 18:00\n2. Mai Seetag\n03/05/2027 Bergen 8 am\n'.repeat(20);
 const requestSchema = z.object({ text: z.string().regex(/\S/) });
 
 function tooLong(context: Context): Response {
@@ -40,6 +42,8 @@ async function answerByModel(context: Context, model: Model, text: string): Prom
 /** `POST /extract`, to serve alone or to mount beside other routes. */
 export function createExtractApp(environment: Environment = process.env): Hono {
   const settings = readSettings(environment);
+  // A first reading compiles the reader's patterns, which no user should wait for.
+  readBooking(WARM_UP);
   const { EXTRACT_MODEL_URL: url, EXTRACT_MODEL: name, EXTRACT_MODEL_KEY: key } = settings;
 
   return (

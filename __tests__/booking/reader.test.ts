@@ -52,6 +52,10 @@ test.each([
     '6/12 Kiel, check-in from 12:00, all aboard 17:00, departs 18:00\n6/13 At sea\n6/14 Bergen, arrive 08:00, all aboard 16:30, depart 17:00\n6/15 Oslo 10:00',
   ],
   [
+    'words in place of times',
+    '12 June Kiel EMBARK 6:00 PM\n13 June At sea\n14 June Bergen\nAshore 8:00 AM\nOnboard 4:30 PM\nDeparts 5:00 PM\n15 June Oslo 10:00 AM DISEMBARK',
+  ],
+  [
     'labelled cells',
     'Datum: 12.06.2027\nHafen: Kiel\nAbfahrt: 18:00\nDatum: 13.06.2027\nHafen: Seetag\nDatum: 14.06.2027\nHafen: Bergen\nAnkunft: 08:00\nAbfahrt: 17:00\nDatum: 15.06.2027\nHafen: Oslo\nAnkunft: 10:00',
   ],

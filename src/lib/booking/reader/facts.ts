@@ -7,7 +7,7 @@ import { words } from './words';
 const FLEET_SHIP = words(SHIP_NAMES, 'g');
 const KNOWN_LINE = words(LINE_NAMES, 'g');
 const SHIP_LABEL =
-  /^(?:your |ihr |dein |euer |cruise )?(?:ship|vessel|(?:kreuzfahrt|fluss)?schiffs?)(?: ?name)?$/i;
+  /^(?:your |ihr |dein |euer |cruise )?(?:ship|vessel|yacht|(?:kreuzfahrt|fluss)?schiffs?)(?: ?name)?$/i;
 const LINE_LABEL = /^(?:cruise ?line|cruise company|(?:tour )?operator|reederei|(?:reise)?veranstalter)$/i;
 const CABIN_LABEL =
   /^(?:your |ihre |deine )?(?:cabin|stateroom|suite|kabinen?)[ -]?(?:no\.?|number|nr\.?|nummer|#)?$/i;

@@ -18,9 +18,9 @@ function isWrappedProse(line: string): boolean {
 
 export function pageOf(pasted: string): Page {
   const lines = pasted
+    .replace(/[\u00ad\u200b-\u200f\ufeff*®™℠]/g, '')
     .normalize('NFKC')
     .slice(0, MAX_BOOKING_LENGTH)
-    .replace(/[\u00ad\u200b-\u200f\ufeff*®™]/g, '')
     .replace(/[‐–—−]/g, '-')
     .replace(CELL_BREAK, '\t')
     .split(/\r\n?|[\n\f\u2028]/)

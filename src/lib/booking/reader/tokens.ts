@@ -33,7 +33,7 @@ const FLIGHT_NUMBER =
   /\b(?:[A-Z]{2,3}|[A-Z]\d) ?(?!\d?\d(?:00|30)\b)[1-9]\d{2,3}\b(?=.{0,40}(?: to | nach | - |>|→))/g;
 const PRICE = /[€$£] ?[\d.,]{1,12}|\d[\d.,]{0,12} ?(?:€|EUR|USD|CHF)/g;
 const NOT_THE_SHIPS_TIME = words(
-  `(?:${EMBARKS}|check-?in|all aboard|on board by|alle (?:mann )?an bord|last tender)[^\\t\\d,)]{0,16}$`,
+  `(?!embark )(?:${EMBARKS}|check-?in|all aboard|on ?board|alle (?:mann )?an bord|last tender)[^\\t\\d,)]{0,16}$`,
 );
 const ROLE = words(
   `(?<arrival>${ARRIVES}|${DISEMBARKS}|(?:from|von)(?= $))|${DEPARTS}|(?:until|till|bis)(?= $)`,
@@ -41,7 +41,7 @@ const ROLE = words(
 );
 const FILLER = words(
   `${ARRIVES}|${DEPARTS}|${EMBARKS}|${DISEMBARKS}|${WEEKDAYS.join('|')}|dock(?:ed|s|ing)?|tender~|anchored|overnight|` +
-    'über nacht|übernacht~|liegezeit~|reede|check-?in|all aboard|in port|ports? of call|(?:days?|tag) ?\\d{1,3}|\\d\\d?\\. tag|on|in|you|your|we|sie|ihr~|wir|from|von|nach|tba|n/a',
+    'über nacht|übernacht~|liegezeit~|reede|check-?in|all aboard|on ?board|guests|in port|ports? of call|(?:days?|tag) ?\\d{1,3}|\\d\\d?\\. tag|on|in|you|your|we|sie|ihr~|wir|from|von|nach|tba|n/a',
   'g',
 );
 const HEADING =

@@ -28,7 +28,7 @@ export function weekdayNumber(name: string): number {
   return WEEKDAY_WORDS.findIndex((weekday) => weekday.test(name));
 }
 
-export const ARRIVES = 'arr|arriv~|ankunft~|ankommen|an|eta|reach~|erreich~';
+export const ARRIVES = 'arr|arriv~|ankunft~|ankommen|an|eta|ashore|reach~|erreich~';
 export const DEPARTS =
   'dep|depart~|abfahrt~|ab|etd|sail|sails|sailing|sailaway|leav~|ablegen|auslaufen|legt|verl[aä]ss~';
 export const EMBARKS = 'embark~|einschiff~|boarding';

@@ -1,6 +1,7 @@
 import de from '../../src/i18n/de/ports.json';
 import en from '../../src/i18n/en/ports.json';
 import { countryNames } from '../../src/lib/ports/countries';
+import { stateMark } from '../../src/lib/ports/place';
 import { type Entry, nameKey } from './entry';
 
 /** What an itinerary may write after a port's name, and a cruiser may type to list ports. */
@@ -63,11 +64,12 @@ function namesOfCountry(code: string): string[] {
 
 export function qualifiersOf({ countryCode, region, areas }: Entry): Qualifier[] {
   const state = Object.keys(territoriesOf).find((code) => territoriesOf[code]!.includes(countryCode));
-  const confirming = [countryCode, ...(state ? namesOfCountry(state) : [])];
+
   return [
     { id: countryCode, names: namesOfCountry(countryCode), lists: true },
     { id: region, names: [en.regions[region], de.regions[region]], lists: true },
-    { id: `~${countryCode}`, names: confirming, lists: false },
+    { id: `~${countryCode}`, names: [countryCode], lists: false },
+    ...(state ? [{ id: stateMark + state, names: namesOfCountry(state), lists: false }] : []),
     // Two or three capitals are a state's abbreviation, and as often the start of a port's name.
     ...areas.map((name) => ({ id: `:${nameKey(name)}`, names: [name], lists: !/^[A-Z]{2,3}$/.test(name) })),
   ];

@@ -18,7 +18,7 @@ export interface Hit {
 /** Each place that the query may mean, with the ways in which it fits. */
 export type Candidates = Map<Place, Hit[]>;
 
-const wholePoints: Record<NameKind, number> = { n: 32, a: 29, s: 24, g: 24, p: 15 };
+const wholePoints: Record<NameKind, number> = { n: 34, a: 30, s: 24, g: 24, p: 15 };
 const startPoints: Record<NameKind, number> = { n: 5, a: 0, s: 0, g: 1, p: -4 };
 const slipPoints = { whole: 6, start: -14 };
 const listedPoints = { whole: 23, start: -6 };

@@ -19,6 +19,9 @@ export interface CataloguePlace extends Place {
 /** What many neighbouring places share, stored once. */
 export type Setting = [countryCode: string, timezone: string, region: RegionId, ...qualifiers: string[]];
 
+/** Marks the qualifier for the state to which a territory belongs. */
+export const stateMark = '^';
+
 /** Offsets and other references are stored in this base. */
 export const radix = 36;
 

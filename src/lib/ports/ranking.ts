@@ -1,7 +1,7 @@
 import type { Port } from '../records/types';
 import type { Candidates, Fit, Hit } from './candidates';
 import { nauticalMiles } from './distance';
-import { type Place, ranks } from './place';
+import { type Place, ranks, stateMark } from './place';
 import { type Query, type WordSet, countOf } from './query';
 
 export interface Preferences {
@@ -21,7 +21,8 @@ export interface Ranked {
 /** What the query says about where the place lies. */
 interface Whereabouts {
   spelledOut: Map<string, WordSet>;
-  halfTyped: Map<string, WordSet>;
+  /** Half typed, or a territory's state: "Willemstad, Netherlands" may be on Curaçao. */
+  loose: Map<string, WordSet>;
   /** Cruise ports named after the first word: "Lindos, Rhodes" means Lindos. */
   neighbours: { place: Place; words: WordSet }[];
 }
@@ -40,17 +41,17 @@ const costs = {
   stray: 26,
   /** On top of that, where the stray word names a country or state in which the place does not lie. */
   elsewhere: 14,
-  filler: 5,
+  filler: 10,
   /** A name that is all fillers counts for little beside a word that tells. */
   fillerName: 20,
-  /** A word that fits only as the start of a qualifier, or as a neighbour's name. */
-  loose: 6,
+  loose: 8,
+  neighbour: 3,
 };
 
 function whereaboutsIn(query: Query, candidates: Candidates): Whereabouts {
-  const whereabouts: Whereabouts = { spelledOut: new Map(), halfTyped: new Map(), neighbours: [] };
+  const whereabouts: Whereabouts = { spelledOut: new Map(), loose: new Map(), neighbours: [] };
   for (const { id, words, halfTyped } of query.qualifiers) {
-    const found = halfTyped ? whereabouts.halfTyped : whereabouts.spelledOut;
+    const found = halfTyped || id.startsWith(stateMark) ? whereabouts.loose : whereabouts.spelledOut;
     found.set(id, (found.get(id) ?? 0) | words);
   }
   if (query.all === 1) return whereabouts;
@@ -73,23 +74,26 @@ function wordsFitting({ qualifiers }: Place, found: Map<string, WordSet>): WordS
 function rankHit(place: Place, hit: Hit, hits: Hit[], query: Query, whereabouts: Whereabouts): Ranked {
   let explained = hit.words;
   let loose = 0;
+  let nearby = 0;
   if (explained !== query.all) {
     explained |= wordsFitting(place, whereabouts.spelledOut);
-    loose = wordsFitting(place, whereabouts.halfTyped);
+    loose = wordsFitting(place, whereabouts.loose);
     // "Rome (Civitavecchia)" holds two names of one place. Only the last word may be half typed.
     for (const { fit, words } of hits) {
       if (!(words & hit.words) && (fit !== 'start' || words > query.all >> 1)) explained |= words;
     }
     for (const { place: other, words } of hit.fit === 'whole' ? whereabouts.neighbours : []) {
-      if (words > hit.words && nauticalMiles(other.port, place.port) < neighbourMiles) loose |= words;
+      if (words > hit.words && nauticalMiles(other.port, place.port) < neighbourMiles) nearby |= words;
     }
-    loose &= ~explained;
+    nearby &= ~explained;
+    loose &= ~(explained | nearby);
   }
-  const left = query.all & ~(explained | loose);
+  const left = query.all & ~(explained | nearby | loose);
   const strays = left & query.telling;
   let score = hit.points + rankPoints[place.rank]! + (hit.words & 1 ? firstWordPoints : 0);
   if (left) score -= costs.stray * countOf(strays) + costs.filler * countOf(left & ~strays);
   if (loose) score -= costs.loose;
+  if (nearby) score -= costs.neighbour;
   if (strays & query.qualifying) score -= costs.elsewhere;
   if (!(hit.words & query.telling) && query.telling & ~query.qualifying) score -= costs.fillerName;
   return { place, score, fit: hit.fit, strays };

@@ -63,6 +63,7 @@ describe('the picker', () => {
     ['Dubrovnick', 'Dubrovnik HR'],
     ['Civitavekia', undefined],
     ['Chivitavechia', 'Civitavecchia IT'],
+    ['Budaest', 'Budapest HU'],
     ['Xozumel', 'Cozumel MX'],
     ['Cartagna, Spanien', 'Cartagena ES'],
   ])('forgives a slip or two, but not more: "%s"', (text, port) => expect(first(text)).toBe(port));

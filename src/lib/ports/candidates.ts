@@ -20,7 +20,8 @@ export type Candidates = Map<Place, Hit[]>;
 
 const wholePoints: Record<NameKind, number> = { n: 34, a: 30, s: 24, g: 24, p: 15 };
 const startPoints: Record<NameKind, number> = { n: 5, a: 0, s: 0, g: 1, p: -4 };
-const slipPoints = { whole: 6, start: -14 };
+const slipPoints = { one: 6, two: 0, inStart: -14 };
+const obscurePoints = 8;
 const listedPoints = { whole: 23, start: -6 };
 /** Up to here a word is more often the start of a port than the whole of a village. */
 const shortKey = 3;
@@ -45,7 +46,7 @@ function addName(candidates: Candidates, { key, kind, place }: Name, typed: stri
   const isWeak = place.rank < ranks.harbour || kind === nameKinds.spelling || kind === nameKinds.part;
   const isObscure = isWeak && key.length <= shortKey;
   const fit = kind === nameKinds.part ? 'part' : 'whole';
-  add(candidates, place, { fit, words, points: isObscure ? 8 : wholePoints[kind] });
+  add(candidates, place, { fit, words, points: isObscure ? obscurePoints : wholePoints[kind] });
 }
 
 /** Places whose name the query holds, or the start of whose name. */
@@ -85,6 +86,12 @@ export function addListed(candidates: Candidates, query: Query, ownPlaces: reado
 }
 
 const maxSlipPhrases = 6;
+const maxSlipWords = 4;
+
+function slipPointsFor(typed: string, key: string): number {
+  if (isSlipOf(typed, key, 1)) return slipPoints.one;
+  return isSlipOf(typed, key, 2) ? slipPoints.two : slipPoints.inStart;
+}
 
 /** Ports whose name the query holds but for a slip of the finger. */
 export function addMistyped(candidates: Candidates, query: Query): void {
@@ -94,22 +101,15 @@ export function addMistyped(candidates: Candidates, query: Query): void {
       for (const hit of hits) if (hit.fit === 'whole') understood |= hit.words;
   });
   const phrases = query.phrases.filter(
-    ({ keys, words }) =>
-      keys[0]!.length > shortKey && words & query.telling & ~understood && countOf(words) <= 4,
+    ({ letters, words }) =>
+      letters.length > shortKey && words & query.telling & ~understood && countOf(words) <= maxSlipWords,
   );
-  for (const { keys, words, isLast } of phrases.slice(0, maxSlipPhrases)) {
-    const typed = keys.at(-1)!;
-    for (const { key, kind, place } of namesLike(typed, query.typing && isLast)) {
-      const points = isSlipOf(typed, key, 1)
-        ? slipPoints.whole
-        : isSlipOf(typed, key, 2)
-          ? 0
-          : slipPoints.start;
-      add(candidates, place, {
-        fit: 'slip',
-        words,
-        points: points + (wholePoints[kind] - wholePoints.n) / 2,
-      });
+  for (const { keys, letters, words, isLast } of phrases.slice(0, maxSlipPhrases)) {
+    for (const typed of new Set([keys.at(-1)!, letters])) {
+      for (const { key, kind, place } of namesLike(typed, query.typing && isLast)) {
+        const points = slipPointsFor(typed, key) + (wholePoints[kind] - wholePoints.n) / 2;
+        add(candidates, place, { fit: 'slip', words, points });
+      }
     }
   }
 }
@@ -132,7 +132,7 @@ export function addOwn(candidates: Candidates, query: Query, ownPlaces: readonly
         const start = phrase.keys.find((key) => name.key.startsWith(key));
         if (start) addName(candidates, name, start, phrase);
         else if (typed.length > shortKey && isSlipOf(typed, name.key, 1)) {
-          add(candidates, place, { fit: 'slip', words: phrase.words, points: slipPoints.whole });
+          add(candidates, place, { fit: 'slip', words: phrase.words, points: slipPoints.one });
         }
       }
     }

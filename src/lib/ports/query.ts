@@ -1,5 +1,5 @@
 import { qualifiersFor } from './nameIndex';
-import { isFiller, keysOf, wordsOf } from './words';
+import { isFiller, keysOf, plainWordsOf, wordsOf } from './words';
 
 /** Some of the query's words: bit 0 stands for the first. */
 export type WordSet = number;
@@ -7,6 +7,8 @@ export type WordSet = number;
 /** A run of the query's words, which may be a name or a qualifier. */
 export interface Phrase {
   keys: string[];
+  /** With "ae", "oe" and "ue" left whole, since a slip may have made them: "Cartgaena". */
+  letters: string;
   words: WordSet;
   start: number;
   /** It ends the query, so its last word may be half typed. */
@@ -54,7 +56,9 @@ function qualifiersOf(phrase: Phrase, typing: boolean): Qualifier[] {
 }
 
 export function readQuery(text: string, typing: boolean): Query {
-  const words = wordsOf(text.slice(0, maxLetters)).slice(0, maxWords);
+  const line = text.slice(0, maxLetters);
+  const words = wordsOf(line).slice(0, maxWords);
+  const letters = plainWordsOf(line);
   const all = (1 << words.length) - 1;
   const telling = words.reduce((set, word, index) => (isFiller(word) ? set : set | (1 << index)), 0);
   const phrases: Phrase[] = [];
@@ -65,6 +69,7 @@ export function readQuery(text: string, typing: boolean): Query {
       if (covered & telling || start === 0 || end === words.length) {
         phrases.push({
           keys: keysOf(words.slice(start, end)),
+          letters: letters.slice(start, end).join(''),
           words: covered,
           start,
           isLast: end === words.length,

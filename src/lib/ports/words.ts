@@ -32,14 +32,18 @@ const fillers = new Set(
 );
 
 /** The words of a name or query, without case, accents or punctuation. "and" goes the way of "&". */
-export function wordsOf(text: string): string[] {
+export function plainWordsOf(text: string): string[] {
   return foldText(text)
     .replace(/'/g, '')
     .split(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/)
     .filter(
       (word, index, all) => word !== '' && !(index > 0 && index < all.length - 1 && /^[au]nd$/.test(word)),
-    )
-    .map(shorten);
+    );
+}
+
+/** The words in the form that keys are made of. */
+export function wordsOf(text: string): string[] {
+  return plainWordsOf(text).map(shorten);
 }
 
 const standardOf = (word: string): string => standardForms.get(word) ?? word;

@@ -33,7 +33,7 @@ export async function startDrive({ pageSize = 1000 } = {}) {
   const drive = {
     files,
     token: 'token-1',
-    quota: Infinity,
+    full: false,
     /** Answers for the next requests. `dropped` does the work and then hangs up. */
     next: [] as (Answer | 'dropped' | undefined)[],
     requests: [] as { method: string; path: string; sent: number; received: number }[],
@@ -48,8 +48,7 @@ export async function startDrive({ pageSize = 1000 } = {}) {
 
   function create({ parents, ...metadata }: any, bytes: Buffer): Answer {
     if (String(parents) !== 'appDataFolder') return refusal(403, 'insufficientPermissions');
-    const used = [...files.values()].reduce((sum, file) => sum + file.bytes.length, 0);
-    if (used + bytes.length > drive.quota) return refusal(403, 'storageQuotaExceeded');
+    if (drive.full) return refusal(403, 'storageQuotaExceeded');
     return { body: { id: drive.add({ ...metadata, bytes }) } };
   }
 
@@ -62,12 +61,18 @@ export async function startDrive({ pageSize = 1000 } = {}) {
     return create(JSON.parse(metadata), Buffer.from(media, 'latin1'));
   }
 
-  function paged(query: URLSearchParams, key: string, items: object[], lastPage = {}): Answer {
+  function paged<T>(
+    query: URLSearchParams,
+    key: string,
+    items: T[],
+    show: (item: T) => object,
+    lastPage = {},
+  ): Answer {
     if (query.get('spaces') !== 'appDataFolder') return refusal(403, 'insufficientPermissions');
     const from = Number(query.get('pageToken') ?? 0);
     const to = from + Math.min(pageSize, Number(query.get('pageSize') ?? 100));
     const page = {
-      [key]: items.slice(from, to),
+      [key]: items.slice(from, to).map(show),
       ...(to < items.length ? { nextPageToken: String(to) } : lastPage),
     };
     return {
@@ -90,21 +95,17 @@ export async function startDrive({ pageSize = 1000 } = {}) {
           /^appProperties has { key='(\w+)' and value='([^']+)' }$/.exec(query.get('q') ?? '') ?? [];
         if (!key) return refusal(400, 'invalid');
         const found = [...files].filter(([, file]) => file.appProperties?.[key] === value);
-        return paged(
-          query,
-          'files',
-          found.map(([id, { name }]) => ({ id, name })),
-        );
+        return paged(query, 'files', found, ([id, { name }]) => ({ id, name }));
       }
       case 'GET /drive/v3/changes/startPageToken':
         return { body: { startPageToken: String(log.length) } };
       case 'GET /drive/v3/changes': {
-        const changes = log.map((fileId) => ({
+        const change = (fileId: string) => ({
           fileId,
           removed: !files.has(fileId),
           file: files.has(fileId) ? { name: files.get(fileId)!.name } : undefined,
-        }));
-        return paged(query, 'changes', changes, { newStartPageToken: String(log.length) });
+        });
+        return paged(query, 'changes', log, change, { newStartPageToken: String(log.length) });
       }
       case 'GET /drive/v3/files/ID':
         if (!files.has(id)) return refusal(404, 'notFound');

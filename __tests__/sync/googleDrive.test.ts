@@ -95,12 +95,12 @@ it.each([
 it('stops sending to a full Drive, still receives, and carries on once there is room', async () => {
   const [{ phone }, { phone: tablet }] = [await phoneWithCruise(), await phoneWithCruise()];
   await tablet.sync();
-  drive.quota = 0;
+  drive.full = true;
   drive.requests.length = 0;
   expect((await phone.sync()).faults).toMatchObject([{ state: 'full' }]);
   expect(drive.requests.filter(({ method }) => method === 'POST')).toHaveLength(1);
   expect(phone.files.stored.size).toBe(4);
-  drive.quota = Infinity;
+  drive.full = false;
   expect(await phone.sync()).toEqual(IN_STEP);
   await expectInCloud(phone);
 });

@@ -1,18 +1,10 @@
 import { type RecordType, type Stamp, recordTypes } from '../../lib/records/types';
 import type { Shelf } from '../../lib/sync/fileNames';
 import { versionOf } from '../../lib/sync/recordsFile';
+import type { Held } from '../../lib/sync/shelfFiles';
 import { type History, type Version, historyOf, keyOf, portIdsOf } from '../../lib/sync/versions';
 import { type Database, LIST, type SqlValue, selectValues } from '../db/database';
 import { selectRecords } from '../db/records';
-
-/** A record or tombstone of this device, with its sync state. */
-export interface Held {
-  version: Version;
-  /** Written here since sync last looked. */
-  pending: boolean;
-  /** The cloud file that holds this version. */
-  changeTag: string | null;
-}
 
 type StateRow = [
   type: RecordType,

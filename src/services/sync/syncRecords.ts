@@ -2,12 +2,12 @@ import { groupBy } from 'es-toolkit/array';
 
 import { RECORDS_GROUP, type Shelf, recordsFileName, shelfIn } from '../../lib/sync/fileNames';
 import { decodeRecordsFile, encodeRecordsFile } from '../../lib/sync/recordsFile';
-import { type KnownFile, needsRewriting } from '../../lib/sync/shelfFiles';
+import { type Arrival, type KnownFile, needsRewriting } from '../../lib/sync/shelfFiles';
 import { keyOf, withParents } from '../../lib/sync/versions';
 import { inTransaction } from '../db/database';
 import type { CloudFile } from './cloud';
 import { forgetFiles, readKnownFiles, readUnsentShelves, saveKnownFiles } from './ledger';
-import { type Arrival, mergeShelf } from './mergeShelf';
+import { mergeShelf } from './mergeShelf';
 import { tagSent } from './shelfStore';
 import { type Round, carryingOn, confirmStored, download, isFull } from './transfers';
 

@@ -14,6 +14,8 @@ export interface Start {
   at?: string;
   /** As the browser's font size setting gives it: 1.5 is large text. */
   textScale?: number;
+  /** For benchmarks: only the date is moved, since `page.clock` also replaces timers and frames. */
+  realTimers?: boolean;
 }
 
 export const ON_SHORE = '2027-05-05T10:00:00+02:00';
@@ -21,12 +23,21 @@ export const ON_SHORE = '2027-05-05T10:00:00+02:00';
 const shown = (page: Page) => page.getByRole('heading').first().waitFor();
 
 /** Opens the app in a fresh profile. */
-export async function openApp(page: Page, { now = ON_SHORE, logbook, database, at, textScale }: Start = {}) {
+export async function openApp(
+  page: Page,
+  { now = ON_SHORE, logbook, database, at, textScale, realTimers }: Start = {},
+) {
   if (textScale) {
     const session = await page.context().newCDPSession(page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
   }
-  await page.clock.setSystemTime(now);
+  if (realTimers) {
+    await page.addInitScript(
+      `{ const real = Date.now; Date.now = () => real() + ${Date.parse(now) - Date.now()}; }`,
+    );
+  } else {
+    await page.clock.setSystemTime(now);
+  }
   if (logbook || database) {
     await page.goto('/?/credits');
     await shown(page);

@@ -6,7 +6,7 @@ import { createWording } from '../../src/i18n/wording';
 import { shiftDay } from '../../src/lib/time/days';
 import { dayBegins, instantOf } from '../../src/lib/time/zones';
 import { assembleVoyage } from '../../src/lib/voyage/voyage';
-import { faceAt, nextFrameStart } from '../../src/lib/widgets/feed';
+import { faceAt, framesFrom, nextFrameStart } from '../../src/lib/widgets/feed';
 import { buildFeed } from '../../src/services/widgets/buildFeed';
 import { aCruise, aSeaDay } from '../support/records';
 import { readDirectly } from './support/directReading';
@@ -186,6 +186,11 @@ test('nothing changes before the next frame starts, so an alarm set for it misse
       );
       const until = nextFrameStart(feed, { now, phoneZone }) ?? now + 999 * HOUR;
       expect(until).toBeGreaterThan(now);
+      // The timeline that iOS is given holds the same frames.
+      const { start, frame } = roll.pick(framesFrom(feed, { now, phoneZone }));
+      expect(faceAt(feed, { now: start, phoneZone })).toEqual(
+        faceAt({ ...feed, frames: [frame] }, { now, phoneZone }),
+      );
       for (const later of [until - 1, now + roll.below(until - now)]) {
         expect(faceAt(feed, { now: later, phoneZone })).toEqual(faceAt(feed, { now, phoneZone }));
       }

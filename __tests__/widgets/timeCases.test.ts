@@ -292,7 +292,7 @@ describe('with the app closed', () => {
     const { feed, text } = phoneWith(['2027-02-01', '2028-03-01', '2029-04-01'].map(yearAboard));
     expect(text('2029-03-22T12:00Z')).toMatch(/^10 days/);
     expect(text('2029-04-02T12:00Z')).toBe('Logbook · Cruise Journal · Open the app to refresh.');
-    // The App Group's preferences take 4 MB.
-    expect(Buffer.byteLength(JSON.stringify(feed))).toBeLessThan(3_000_000);
+    // Android reads no more than 2 MB from one AsyncStorage key.
+    expect(Buffer.byteLength(JSON.stringify(feed))).toBeLessThan(2_000_000);
   });
 });

@@ -1,7 +1,90 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
+import { dayAt } from '../../lib/time/zones';
+import { scheduleOf } from '../../lib/voyage/schedule';
 import type { Voyage } from '../../lib/voyage/voyage';
+import { accentOf, dialMarks } from '../../lib/widgets/drawing/dialMarks';
+import { spokenLabel } from '../../lib/widgets/face';
+import { standingAt } from '../../lib/widgets/standing';
+import { faceOf } from '../../services/widgets/faces';
+import { useMoment, useWording } from '../../store/device';
+import { gap } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { AppText } from '../../ui/AppText';
+import { Column, Row } from '../../ui/layout';
+import { useTextScale } from '../../ui/platform/textScale';
+import { useWindowShape } from '../../ui/useWindowShape';
+import { SceneMarks } from './SceneMarks';
 
-export function AboardInstrument(_: { voyage: Voyage }): ReactNode {
-  return null;
+const DIAMETER = 140;
+const CRAMPED_DIAMETER = 112;
+const STACKS_FROM_TEXT_SCALE = 1.25;
+
+/** The medium widget's dial and words. Here the words are real text, which grows with the user's settings. */
+export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { now, phoneZone } = useMoment();
+  const { cramped } = useWindowShape();
+  const stacks = useTextScale() >= STACKS_FROM_TEXT_SCALE && cramped;
+  const face = useMemo(() => {
+    const standing = standingAt([scheduleOf(voyage, phoneZone)], now, dayAt(now, phoneZone));
+    return standing.kind === 'none' ? null : faceOf(standing, now, wording);
+  }, [voyage, phoneZone, now, wording]);
+  if (!face) return null;
+
+  const { eyebrow, title, detail, readouts } = face.panel;
+  const diameter = stacks ? DIAMETER * 1.2 : cramped ? CRAMPED_DIAMETER : DIAMETER;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spokenLabel(face)}
+      style={[styles.whole, !stacks && styles.beside]}
+    >
+      {/* The dial is open at the bottom, so the last of its square is left off. */}
+      <Svg width={diameter} height={diameter * 0.92} style={styles.dial}>
+        <SceneMarks marks={dialMarks(face, { x: diameter / 2, y: diameter / 2 }, diameter)} />
+      </Svg>
+      <Column space="none" fill={!stacks}>
+        <AppText kind="label" tone={accentOf(face)}>
+          {eyebrow}
+        </AppText>
+        <AppText kind={cramped || title.length > 14 ? 'heading' : 'title'} numberOfLines={3}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText kind="caption" tone="muted" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ) : null}
+        <Row wrap style={styles.readouts}>
+          {readouts.map(({ label, value }) => (
+            <View key={label} style={styles.readout}>
+              <AppText kind="label" tone="muted">
+                {label}
+              </AppText>
+              <AppText kind="heading">{value}</AppText>
+            </View>
+          ))}
+        </Row>
+      </Column>
+    </View>
+  );
 }
+
+const useStyles = themedStyles((palette) => ({
+  whole: { gap: gap.m },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  dial: { alignSelf: 'center' },
+  readouts: {
+    alignItems: 'flex-start',
+    marginTop: gap.s,
+    paddingTop: gap.s,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  readout: { flexGrow: 1, maxWidth: '100%' },
+}));

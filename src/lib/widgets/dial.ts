@@ -8,30 +8,46 @@ export const DIAL = {
   radius: 0.46,
   stroke: 0.034,
   roundStroke: 0.05,
-  markerRadius: 0.03,
-  markerRing: 0.018,
+  markerRadius: 0.038,
+  roundMarkerRadius: 0.055,
+  markerCore: 0.021,
   tickOuter: 0.405,
   tickInner: 0.38,
   longTickInner: 0.355,
   tickWidth: 0.008,
   longTickWidth: 0.013,
+  /** In points. */
+  thinnestTick: 0.9,
   /** In the one-colour size, what is still to come differs by opacity alone. */
   faintOpacity: 0.35,
   valueSize: 0.3,
   valueWidth: 0.58,
   unitSize: 0.095,
-  unitWidth: 0.54,
   roundUnitSize: 0.15,
   dateSize: 0.082,
-  dateWidth: 0.54,
+  captionWidth: 0.54,
   /** The middle of each line of text, below the dial's centre. */
   valueY: -0.03,
   unitY: 0.175,
-  roundUnitY: 0.34,
-  dateY: 0.35,
+  footY: 0.335,
   anchorSize: 0.3,
 } as const;
 
 /** The instrument's colours, by the name that they have in the app's palettes. */
 export const inks = ['surface', 'border', 'text', 'muted', 'primary', 'now'] as const;
 export type Ink = (typeof inks)[number];
+
+/** Drawn in a unit square around the origin: arcs as x, y, radius and two angles, lines as two points. */
+export const ANCHOR = {
+  stroke: 0.1,
+  arcs: [
+    [0, -0.36, 0.12, 0, 360],
+    [0, 0.04, 0.44, 12, 168],
+  ],
+  lines: [
+    [0, -0.24, 0, 0.48],
+    [-0.19, -0.07, 0.19, -0.07],
+    [-0.43, 0.13, -0.27, 0.2],
+    [0.43, 0.13, 0.27, 0.2],
+  ],
+} as const;

@@ -1,9 +1,11 @@
-import { type Day } from '../time/days';
+import type { Day } from '../time/days';
 import { type Instant, type Moment, dayAt, dayBegins } from '../time/zones';
 import { type Dial, type Face, type Panel, type Row, faceSchema } from './face';
 
 /** A widget that meets another version draws the empty state until the app has written a new feed. */
 export const FEED_VERSION = 1;
+/** Where the app leaves the feed: in the App Group's preferences, or in AsyncStorage on Android. */
+export const FEED_KEY = 'widgetFeed';
 
 /**
  * A frame has begun once `at` has come and the phone's calendar has reached `day`. The last one in the
@@ -46,14 +48,23 @@ export function faceAt(feed: Feed, moment: Moment): Face {
   return { dial: feed.dials[dial]!, panel, rows: rows.map((row) => feed.rows[row]!), progress };
 }
 
+/** The frame for now, then each that will follow it while the phone stays in its zone. As in Feed.swift. */
+export function framesFrom({ frames }: Feed, { now, phoneZone }: Moment): { start: Instant; frame: Frame }[] {
+  const found: ReturnType<typeof framesFrom> = [];
+  let nextStart = Infinity;
+  for (let index = frames.length - 1; index >= 0 && nextStart > now; index--) {
+    const frame = frames[index]!;
+    const start =
+      index === 0 ? now : Math.max(now, frame.at, frame.day ? dayBegins(frame.day, phoneZone) : now);
+    if (start < nextStart) found.push({ start, frame });
+    nextStart = Math.min(nextStart, start);
+  }
+  return found.reverse();
+}
+
 /** When the next frame begins, or null once the feed has reached its last. */
 export function nextFrameStart(feed: Feed, moment: Moment): Instant | null {
-  let earliest = Infinity;
-  for (const { at, day } of feed.frames.slice(shownIndex(feed, moment) + 1)) {
-    if (at >= earliest) break;
-    earliest = Math.min(earliest, day === null ? at : Math.max(at, dayBegins(day, moment.phoneZone)));
-  }
-  return earliest === Infinity ? null : earliest;
+  return framesFrom(feed, moment)[1]?.start ?? null;
 }
 
 export interface Showing {

@@ -1,3 +1,45 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { AppState } from 'react-native';
+
+import { appLogbook } from '../../services/logbook/appLogbook';
+import { createFeedKeeper } from '../../services/widgets/feedKeeper';
+import { host } from '../../services/widgets/host';
+import { VOYAGE_TYPES } from '../../store/commonReads';
+import { currentMoment, currentWording, useDevice } from '../../store/device';
+import { useWidgetFeed } from '../../store/widgetFeed';
+
+/** Keeps the widgets' feed current. It only listens to saves, so a failure here cannot block one. */
 export function startWidgets(): () => void {
-  return () => undefined;
+  const keeper = createFeedKeeper({
+    logbook: appLogbook(),
+    present: () => ({ moment: currentMoment(), wording: currentWording() }),
+    publish(feed) {
+      useWidgetFeed.setState({ feed, failure: null });
+      return host.publish(feed);
+    },
+    onFailure: (failure) => useWidgetFeed.setState({ failure }),
+  });
+  keeper.refresh();
+
+  const stopWatchingSaves = appLogbook().subscribe(({ types }) => {
+    if (VOYAGE_TYPES.some((type) => types.has(type))) keeper.refresh();
+  });
+  const stopWatchingDevice = useDevice.subscribe(({ wording, moment }, before) => {
+    const age = moment.now - (useWidgetFeed.getState().feed?.frames[0]?.at ?? moment.now);
+    // A clock that was set back stands before the feed's first frame.
+    const isDated = age < 0 || age > millisecondsInDay;
+    if (isDated || wording !== before.wording || moment.phoneZone !== before.moment.phoneZone)
+      keeper.refresh();
+  });
+  const visibility = AppState.addEventListener('change', (state) => {
+    keeper.setHidden(state !== 'active');
+    if (state === 'active' && useWidgetFeed.getState().failure) keeper.refresh();
+  });
+
+  return () => {
+    stopWatchingSaves();
+    stopWatchingDevice();
+    visibility.remove();
+    keeper.stop();
+  };
 }

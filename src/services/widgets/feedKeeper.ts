@@ -1,0 +1,93 @@
+import { chunk } from 'es-toolkit/array';
+
+import type { Wording } from '../../i18n/wording';
+import type { Moment } from '../../lib/time/zones';
+import type { Voyage } from '../../lib/voyage/voyage';
+import type { Feed } from '../../lib/widgets/feed';
+import { selectRecords } from '../db/records';
+import type { Logbook } from '../logbook/logbook';
+import { withStops } from '../logbook/voyages';
+import { feedInPieces } from './buildFeed';
+
+const QUIET_MS = 400;
+const SLICE_MS = 8;
+const CRUISES_PER_READ = 20;
+
+interface Parts {
+  logbook: Logbook;
+  present(): { moment: Moment; wording: Wording };
+  publish(feed: Feed): Promise<void>;
+  onFailure(error: unknown): void;
+}
+
+export interface FeedKeeper {
+  /** Rebuilds the feed once things have gone quiet, so that a burst of saves costs one build. */
+  refresh(): void;
+  /** Out of sight there is no screen to spare, and timers stop, so the work is finished without pauses. */
+  setHidden(isHidden: boolean): void;
+  stop(): void;
+}
+
+export function createFeedKeeper({ logbook, present, publish, onFailure }: Parts): FeedKeeper {
+  let [isDue, isWorking, isHidden, isStopped] = [false, false, false, false];
+  let endPause = (): void => undefined;
+
+  function pause(milliseconds: number): Promise<void> {
+    return new Promise((resolve) => {
+      if (isHidden || isStopped) return resolve();
+      const timer = setTimeout(resolve, milliseconds);
+      endPause = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+    });
+  }
+
+  /** A few cruises at a time, so that a screen's own reads never queue behind a lifetime of them. */
+  async function readVoyages(): Promise<Voyage[]> {
+    const voyages: Voyage[] = [];
+    for (const cruises of chunk(await logbook.read((db) => selectRecords(db, 'cruise')), CRUISES_PER_READ)) {
+      voyages.push(...(await logbook.read((db) => withStops(db, cruises))));
+      await pause(0);
+    }
+    return voyages;
+  }
+
+  async function rebuild(): Promise<void> {
+    const voyages = await readVoyages();
+    const { moment, wording } = present();
+    const pieces = feedInPieces(voyages, moment, wording);
+    for (let sliceBegan = performance.now(); !isStopped;) {
+      const piece = pieces.next();
+      if (piece.done) return publish(piece.value);
+      if (performance.now() - sliceBegan < SLICE_MS) continue;
+      await pause(0);
+      sliceBegan = performance.now();
+    }
+  }
+
+  async function work(): Promise<void> {
+    isWorking = true;
+    while (isDue && !isStopped) {
+      isDue = false;
+      await pause(QUIET_MS);
+      if (!isDue && !isStopped) await rebuild().catch(onFailure);
+    }
+    isWorking = false;
+  }
+
+  return {
+    refresh() {
+      isDue = true;
+      if (!isWorking) void work();
+    },
+    setHidden(hidden) {
+      isHidden = hidden;
+      if (hidden) endPause();
+    },
+    stop() {
+      isStopped = true;
+      endPause();
+    },
+  };
+}

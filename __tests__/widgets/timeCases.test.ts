@@ -267,17 +267,17 @@ describe('awkward itineraries', () => {
 });
 
 describe('with the app closed', () => {
-  const yearAboard = (start: string) => {
+  const portEveryDay = (start: string, nights = 365) => {
     const stops = Array.from(
-      { length: 366 },
+      { length: nights + 1 },
       (_, day) => `${shiftDay(start, day)} ${day % 2 ? 'Naples' : 'Kiel'} 08:00-17:00`,
     );
-    return voyageOf(start, shiftDay(start, 365), stops);
+    return voyageOf(start, shiftDay(start, nights), stops);
   };
 
   test('the feed lasts through two years of countdown, a year aboard and the cruise after it', () => {
     const { feed, text } = phoneWith([
-      yearAboard('2029-01-01'),
+      portEveryDay('2029-01-01'),
       voyageOf('2030-06-01', '2030-06-08', ['2030-06-03 Bergen']),
     ]);
     expect(text('2027-01-01T12:00Z')).toMatch(/^731 days/);
@@ -289,7 +289,11 @@ describe('with the app closed', () => {
   });
 
   test('a feed that runs out of room asks for the app instead of denying a booked cruise', () => {
-    const { feed, text } = phoneWith(['2027-02-01', '2028-03-01', '2029-04-01'].map(yearAboard));
+    const { feed, text } = phoneWith([
+      portEveryDay('2027-02-01'),
+      portEveryDay('2028-03-01', 115),
+      portEveryDay('2029-04-01'),
+    ]);
     expect(text('2029-03-22T12:00Z')).toMatch(/^10 days/);
     expect(text('2029-04-02T12:00Z')).toBe('Logbook · Cruise Journal · Open the app to refresh.');
     // Android reads no more than 2 MB from one AsyncStorage key.

@@ -1,23 +1,12 @@
 import { parseArgs } from 'node:util';
 
-import * as z from 'zod';
-
 import { plainLocales } from '../../src/i18n/locale';
 import { createWording } from '../../src/i18n/wording';
-import { isKnownZone } from '../../src/lib/time/zones';
 import { mediumText } from '../../src/lib/widgets/face';
 import { type Feed, faceAt } from '../../src/lib/widgets/feed';
 import { buildFeed } from '../../src/services/widgets/buildFeed';
+import { instantFrom, zoneFrom } from './arguments';
 import { readVoyagesOfFile } from './logbookFile';
-
-function instantFrom(text: string): number {
-  const isInstant = [null, -1].some(
-    (precision) => z.iso.datetime({ offset: true, precision }).safeParse(text).success,
-  );
-  if (!isInstant)
-    throw new Error(`--at needs an instant with its offset, such as 2027-05-17T10:00Z, not "${text}".`);
-  return Date.parse(text);
-}
 
 export async function run(args: string[]): Promise<void> {
   const { values, tokens } = parseArgs({
@@ -30,17 +19,17 @@ export async function run(args: string[]): Promise<void> {
       lang: { type: 'string', default: 'en' },
     },
   });
-  const { zone: phoneZone, lang } = values;
-  // `--at` may repeat, or be followed by several instants.
-  const [file, ...moreInstants] = tokens.filter((token) => token.kind === 'positional');
-  const given = tokens.filter((token) =>
-    token.kind === 'option' ? token.name === 'at' : moreInstants.includes(token as never),
-  );
+  const { zone, lang } = values;
+  // `--at` may repeat, or be followed by several instants, so the order given is that of the tokens.
+  const file = tokens.find((token) => token.kind === 'positional');
+  const given = tokens.flatMap((token) => {
+    if (token.kind === 'positional') return token === file ? [] : token.value;
+    return token.kind === 'option' && token.name === 'at' ? token.value : [];
+  });
   if (!file || !given.length) throw new Error('Usage: widget FILE --at INSTANT… --zone PHONE_ZONE --lang en');
-  if (!isKnownZone(phoneZone))
-    throw new Error(`--zone needs a time zone such as Europe/Berlin, not "${phoneZone}".`);
+  const phoneZone = zoneFrom(zone);
   if (lang !== 'en' && lang !== 'de') throw new Error(`--lang is en or de, not "${lang}".`);
-  const instants = given.map((token) => instantFrom('value' in token ? String(token.value) : ''));
+  const instants = given.map(instantFrom);
   const voyages = await readVoyagesOfFile(file.value);
   const wording = createWording(plainLocales[lang]);
 

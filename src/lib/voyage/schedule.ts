@@ -79,7 +79,11 @@ export function scheduleOf(voyage: Voyage, phoneZone: Zone): Schedule {
 }
 
 /** The whole stay, or null unless both times are known. */
-export function minutesInPort({ arrival, departure, port }: PlacedStop): number | null {
+export function minutesInPort({
+  arrival,
+  departure,
+  port,
+}: Pick<PlacedStop, 'arrival' | 'departure' | 'port'>): number | null {
   if (arrival === null || departure === null) return null;
   const zone = port?.timezone ?? 'UTC';
   return Math.max(

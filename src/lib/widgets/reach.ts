@@ -6,8 +6,10 @@ import { type Voyage, nightsOf } from '../voyage/voyage';
 import { earlierStartFirst } from '../voyage/whereabouts';
 import { beginsSomewhere, overEverywhere } from './spells';
 
-const ALWAYS_COVERED_CRUISES = 2;
+const ENOUGH_CRUISES = 2;
 const ENOUGH_NIGHTS = 120;
+/** Keeps the feed within the 2 MB that Android reads from one key. */
+const MOST_NIGHTS = 480;
 const LONGEST_REACH = 5 * 365 * millisecondsInDay;
 
 /** How far a feed goes. It is rebuilt whenever the app opens, so this is how long the app may stay closed. */
@@ -32,12 +34,12 @@ export function reachOf(voyages: readonly Voyage[], { now, phoneZone }: Moment):
     const opens = beginsSomewhere(voyage.cruise.startDate);
     schedules.push(schedule);
     allOver = Math.max(allOver, overEverywhere(voyage.cruise.endDate));
+    const hasEnough = begun >= ENOUGH_CRUISES && nights >= ENOUGH_NIGHTS;
+    nights += nightsOf(voyage.cruise);
     // The first cruise that finds no room still gets its countdown.
-    if (opens > now && begun >= ALWAYS_COVERED_CRUISES && nights >= ENOUGH_NIGHTS)
-      limit = Math.min(limit, opens);
+    if (opens > now && (hasEnough || (begun > 0 && nights > MOST_NIGHTS))) limit = Math.min(limit, opens);
     if (opens >= limit) break;
     if (schedule.over > now) begun++;
-    nights += nightsOf(voyage.cruise);
   }
   return { schedules, end: Math.min(allOver, limit), isComplete: allOver <= limit };
 }

@@ -4,6 +4,8 @@ import { MARGIN, rule } from './headMarks';
 import { type Point, circle, line } from './paths';
 import { type Marks, type Shape, together } from './scene';
 
+const WIDEST_TIMES = 104;
+
 /** The present stop is the largest, past ones are filled and coming ones hollow, so hue is never the only sign. */
 function dot({ mark, isPort }: Row, centre: Point, scale: number): Shape {
   if (mark === 'now') return { path: circle(centre, 7.5 * scale), fill: 'now' };
@@ -36,7 +38,7 @@ export function listMarks(face: Face, width: number, top: number, bottom: number
 
   const rows = face.rows.map((row, index): Marks => {
     const y = middle(index);
-    const timesWidth = widthOf(row.times, small.size, small.weight);
+    const timesWidth = Math.min(WIDEST_TIMES * scale, widthOf(row.times, small.size, small.weight));
     const nameLeft = x + 17 * scale;
     const nameStyle: TextStyle = {
       left: nameLeft,

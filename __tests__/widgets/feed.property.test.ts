@@ -189,7 +189,7 @@ test('nothing changes before the next frame starts, so an alarm set for it misse
       // The timeline that iOS is given holds the same frames.
       const { start, frame } = roll.pick(framesFrom(feed, { now, phoneZone }));
       expect(faceAt(feed, { now: start, phoneZone })).toEqual(
-        faceAt({ ...feed, frames: [frame] }, { now, phoneZone }),
+        faceAt({ ...feed, frames: [{ ...frame, at: 0, day: null }] }, { now, phoneZone }),
       );
       for (const later of [until - 1, now + roll.below(until - now)]) {
         expect(faceAt(feed, { now: later, phoneZone })).toEqual(faceAt(feed, { now, phoneZone }));

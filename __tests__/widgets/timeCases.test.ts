@@ -114,6 +114,11 @@ describe('a week in the Mediterranean', () => {
     );
   });
 
+  test('a clock a little behind the one that built the feed reads the same', () => {
+    const fresh = buildFeed([voyage], moment('2027-05-05T08:00:30Z'), createWording(plainLocales.en));
+    expect(faceAt(fresh, moment('2027-05-05T08:00Z')).dial.spoken).toBe('10 days');
+  });
+
   test('the screens read the same calculation', () => {
     const phases = ['2027-05-14T21:59Z', '2027-05-14T22:00Z', '2027-05-22T21:59Z', '2027-05-22T22:00Z'];
     expect(phases.map((instant) => phaseOf(voyage, moment(instant)))).toEqual([

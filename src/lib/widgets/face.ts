@@ -3,7 +3,7 @@ import * as z from 'zod';
 // What a widget shows, in finished words. targets/widget/Feed.swift declares the same fields.
 
 /** The middle of the dial. Without a value it shows an anchor. */
-export const dialSchema = z.object({
+const dialSchema = z.object({
   value: z.string(),
   unit: z.string(),
   /** For the round size. */
@@ -11,10 +11,10 @@ export const dialSchema = z.object({
   spoken: z.string(),
 });
 
-export const readoutSchema = z.object({ label: z.string(), value: z.string() });
+const readoutSchema = z.object({ label: z.string(), value: z.string() });
 
 /** A line of the large size's list. */
-export const rowSchema = z.object({
+const rowSchema = z.object({
   date: z.string(),
   name: z.string(),
   times: z.string(),
@@ -23,8 +23,9 @@ export const rowSchema = z.object({
 });
 
 /** Everything around the dial. */
-export const panelSchema = z.object({
+const panelSchema = z.object({
   state: z.enum(['countdown', 'port', 'sea', 'none']),
+  /** The port that the ship is in or boards in. The small size shows it in place of the title. */
   port: z.string().nullable(),
   next: z.string().nullable(),
   /** The date aboard, in the dial's opening, so that a stale picture gives itself away. */
@@ -61,9 +62,13 @@ export function spokenLabel({ dial, panel }: Pick<Face, 'dial' | 'panel'>): stri
   return dial.spoken ? `${dial.spoken}. ${panel.spoken}` : panel.spoken;
 }
 
+export function inOneLine({ label, value }: Readout): string {
+  return `${label} ${value}`;
+}
+
 /** Every word on the medium size, the dial's first. */
 export function mediumText({ dial, panel }: Face): string {
-  const readouts = panel.readouts.map(({ label, value }) => `${label} ${value}`);
+  const readouts = panel.readouts.map(inOneLine);
   return [
     `${dial.value} ${dial.unit}`.trim(),
     panel.date,

@@ -12,6 +12,7 @@ export const FEED_KEY = 'widgetFeed';
  * feed that has begun is shown. So one feed serves whichever zone the phone is in.
  */
 export interface Frame {
+  /** 0 for those that the feed starts with, so that they also serve a clock that is behind. */
   at: Instant;
   day: Day | null;
   /** Places in the feed's lists, which hold each repeated part once. */
@@ -33,17 +34,11 @@ export interface Feed {
   rows: Row[];
 }
 
-function shownIndex({ frames }: Feed, { now, phoneZone }: Moment): number {
+export function faceAt(feed: Feed, { now, phoneZone }: Moment): Face {
   const today = dayAt(now, phoneZone);
-  // The first frame also stands for a clock that was set back.
-  return Math.max(
-    0,
-    frames.findLastIndex(({ at, day }) => at <= now && (day === null || day <= today)),
-  );
-}
-
-export function faceAt(feed: Feed, moment: Moment): Face {
-  const { dial, page, progress } = feed.frames[shownIndex(feed, moment)]!;
+  const { dial, page, progress } = feed.frames.findLast(
+    ({ at, day }) => at <= now && (day ?? today) <= today,
+  )!;
   const { panel, rows } = feed.pages[page]!;
   return { dial: feed.dials[dial]!, panel, rows: rows.map((row) => feed.rows[row]!), progress };
 }
@@ -54,8 +49,7 @@ export function framesFrom({ frames }: Feed, { now, phoneZone }: Moment): { star
   let nextStart = Infinity;
   for (let index = frames.length - 1; index >= 0 && nextStart > now; index--) {
     const frame = frames[index]!;
-    const start =
-      index === 0 ? now : Math.max(now, frame.at, frame.day ? dayBegins(frame.day, phoneZone) : now);
+    const start = Math.max(now, frame.at, frame.day ? dayBegins(frame.day, phoneZone) : now);
     if (start < nextStart) found.push({ start, frame });
     nextStart = Math.min(nextStart, start);
   }

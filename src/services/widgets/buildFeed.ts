@@ -76,6 +76,7 @@ export function* feedInPieces(
   }
   const last = { day: null, dial: dialPlace(ANCHOR_DIAL), page: pagePlace(closing()), arc: 0 };
   addFrames(feed, { from: end, until: Infinity }, [last]);
+  for (const frame of feed.frames) if (frame.at === moment.now) frame.at = 0;
   return feed;
 }
 

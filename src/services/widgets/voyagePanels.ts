@@ -5,7 +5,7 @@ import { type Day, type WallTime, dayOf, daysBetween } from '../../lib/time/days
 import type { Call, Schedule } from '../../lib/voyage/schedule';
 import { nightsOf } from '../../lib/voyage/voyage';
 import type { Whereabouts } from '../../lib/voyage/whereabouts';
-import type { Panel, Readout } from '../../lib/widgets/face';
+import { type Panel, type Readout, inOneLine } from '../../lib/widgets/face';
 import { APP_LINK, completePanel } from './panel';
 import type { Phrases } from './phrases';
 
@@ -56,8 +56,8 @@ export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): Voy
       date: fullDate(cruise.startDate),
       eyebrow: word('widgets.sailingDay'),
       title: cruise.name,
-      detail: times.length > 1 ? `${from.label} ${from.value}` : cruise.ship,
-      caption: home?.stop.departure ? `${times.at(-1)!.value} · ${port}` : (port ?? cruise.ship),
+      detail: times.length > 1 ? inOneLine(from) : cruise.ship,
+      caption: home?.stop.departure ? inOneLine(times.at(-1)!) : cruise.ship,
       readouts: [...times, from].slice(0, 2),
       link,
     });
@@ -80,7 +80,7 @@ export function voyagePanels({ voyage, calls }: Schedule, phrases: Phrases): Voy
       eyebrow: `${word(isLast ? 'widgets.lastPort' : 'widgets.inPort')} · ${dayOfDays(dayOfCruise)}`,
       title: stopName(stop),
       detail,
-      caption: nextCaption(next) || `${readouts[0]!.label} ${readouts[0]!.value}`,
+      caption: nextCaption(next) || inOneLine(readouts[0]!),
       readouts: readouts.slice(0, 2),
       link: `${APP_LINK}stops/${stop.id}`,
     });

@@ -10,9 +10,14 @@ import { useWidgetFeed } from '../../store/widgetFeed';
 
 /** Keeps the widgets' feed current. It only listens to saves, so a failure here cannot block one. */
 export function startWidgets(): () => void {
+  let builtAt = currentMoment().now;
   const keeper = createFeedKeeper({
     logbook: appLogbook(),
-    present: () => ({ moment: currentMoment(), wording: currentWording() }),
+    present() {
+      const moment = currentMoment();
+      builtAt = moment.now;
+      return { moment, wording: currentWording() };
+    },
     publish(feed) {
       useWidgetFeed.setState({ feed, failure: null });
       return host.publish(feed);
@@ -25,8 +30,8 @@ export function startWidgets(): () => void {
     if (VOYAGE_TYPES.some((type) => types.has(type))) keeper.refresh();
   });
   const stopWatchingDevice = useDevice.subscribe(({ wording, moment }, before) => {
-    const age = moment.now - (useWidgetFeed.getState().feed?.frames[0]?.at ?? moment.now);
-    // A clock that was set back stands before the feed's first frame.
+    const age = moment.now - builtAt;
+    // A feed reaches neither back nor forever.
     const isDated = age < 0 || age > millisecondsInDay;
     if (isDated || wording !== before.wording || moment.phoneZone !== before.moment.phoneZone)
       keeper.refresh();

@@ -31,11 +31,11 @@ export function familyFitting({ width, height }: Size): Family {
 }
 
 function smallMarks(face: Face, { width, height }: Size, scale: number): Marks {
-  const { title, next, state } = face.panel;
+  const { title, port, next, state } = face.panel;
   const box = { left: 10 * scale, width: width - 20 * scale, align: 'center' } as const;
   const titleStyle: TextStyle = { ...box, size: 15 * scale, weight: 'extraBold', ink: 'text' };
   const captionStyle: TextStyle = { ...box, size: 12 * scale, weight: 'semiBold', ink: 'muted' };
-  const fitted = fit(title, titleStyle, 2);
+  const fitted = fit(port ?? title, titleStyle, 2);
   // An arrow stands in for "Next:" before the port's name would be cut.
   const isCut = fit(face.panel.caption, captionStyle).lines[0] !== face.panel.caption;
   const caption = isCut && next && state !== 'countdown' ? `→ ${next}` : face.panel.caption;

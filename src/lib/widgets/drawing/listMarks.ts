@@ -4,7 +4,7 @@ import { MARGIN, rule } from './headMarks';
 import { type Point, circle, line } from './paths';
 import { type Marks, type Shape, together } from './scene';
 
-const WIDEST_TIMES = 104;
+const WIDEST_TIMES = 98;
 
 /** The present stop is the largest, past ones are filled and coming ones hollow, so hue is never the only sign. */
 function dot({ mark, isPort }: Row, centre: Point, scale: number): Shape {
@@ -29,7 +29,7 @@ export function listMarks(face: Face, width: number, top: number, bottom: number
   const pitch = (bottom - top - 14 * scale) / LIST_ROWS;
   const middle = (index: number): number => top + 6 * scale + (index + 0.5) * pitch;
   const dateWidth = Math.max(...face.rows.map(({ date }) => widthOf(date, small.size, small.weight)));
-  const x = left + dateWidth + 20 * scale;
+  const x = left + dateWidth + 17 * scale;
   const thread: Shape = {
     path: line({ x, y: middle(0) }, { x, y: middle(face.rows.length - 1) }),
     stroke: 'border',
@@ -39,7 +39,7 @@ export function listMarks(face: Face, width: number, top: number, bottom: number
   const rows = face.rows.map((row, index): Marks => {
     const y = middle(index);
     const timesWidth = Math.min(WIDEST_TIMES * scale, widthOf(row.times, small.size, small.weight));
-    const nameLeft = x + 17 * scale;
+    const nameLeft = x + 15 * scale;
     const nameStyle: TextStyle = {
       left: nameLeft,
       width: right - timesWidth - 8 * scale - nameLeft,

@@ -88,7 +88,7 @@ test('today’s port stands apart until its day is over, and its page holds the 
   await openApp(page, { now: IN_NAPLES, logbook: westernMed(), at: '/atlas' });
   await expectReadouts(page, { Countries: 1, Ports: 1 });
   await expect(button(page, 'Still to come +3 ports')).toBeVisible();
-  await button(page, /^New today \+1 country · \+1 port/).click();
+  await button(page, /^In port today \+1 country · \+1 port/).click();
   await button(page, /^Naples New country: Italy/).click();
   for (const words of ['08:00–17:00 · 9 h in port', 'Costa Toscana', 'Pompeii', /Vesuvius/]) {
     await expect(text(page, words)).toBeVisible();
@@ -138,10 +138,12 @@ test('the chart moves by mouse, wheel, buttons and fingers, and a pin opens its 
   await expectZoom(2);
   await showAll();
 
-  // Barcelona is the westernmost pin, and its name stands just east of it.
+  // A name is anchored within a finger's reach of its pin.
   const barcelona = await placeOf(page, 'Barcelona');
-  await page.touchscreen.tap(barcelona.x - 9, barcelona.y - 4);
+  await page.touchscreen.tap(barcelona.x, barcelona.y);
   await expectReadouts(page, { Visits: 2, 'First visit': 2025 });
+  await button(page, 'Back').click();
+  expect(await placeOf(page, 'Barcelona')).toEqual(barcelona);
 });
 
 test('Yokohama to Honolulu crosses the Pacific in the Atlas and in the cruise’s map', async ({ page }) => {
@@ -152,4 +154,13 @@ test('Yokohama to Honolulu crosses the Pacific in the Atlas and in the cruise’
     expect((await placeOf(page, 'Honolulu')).x - (await placeOf(page, 'Yokohama')).x).toBeGreaterThan(200);
     await expect(button(page, /^Honolulu/)).toBeAttached();
   }
+});
+
+test('a tap between two pins asks which port was meant', async ({ page }) => {
+  const crossing = sailing('2025-11-01', ['naples', 'palermo', 'miami']);
+  await openApp(page, { logbook: recordsOf([crossing]), at: '/atlas' });
+  const naples = await placeOf(page, 'Naples');
+  await page.touchscreen.tap(naples.x, naples.y + 8);
+  await sheet(page).getByText('Palermo').click();
+  await expect(page.getByRole('heading', { name: 'Palermo' })).toBeVisible();
 });

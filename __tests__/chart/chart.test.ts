@@ -118,12 +118,12 @@ describe('pins', () => {
   });
 
   it('mark a country that is too small to fill, until it is large enough', () => {
-    expect(names(smallCountryPins(plot, view.scale))).toEqual(['Valletta']);
-    expect(smallCountryPins(plot, GREATEST_SCALE)).toEqual([]);
+    expect(names(smallCountryPins(plot, view.scale, 3))).toEqual(['Valletta']);
+    expect(smallCountryPins(plot, GREATEST_SCALE, 3)).toEqual([]);
   });
 
   it('are named where there is room', () => {
-    const labelled = (covered) => placeLabels(plot.pins, ({ name }) => name, view, size, covered);
+    const labelled = (covered) => placeLabels(plot, ({ name }) => name, view, size, covered);
     expect(labelled([]).map(({ text }) => text)).toEqual(['Barcelona', 'Palermo', 'Naples', 'Valletta']);
     expect(labelled([{ x: 180, y: 0, width: 180, height: 300 }]).map(({ text }) => text)).toEqual([
       'Barcelona',

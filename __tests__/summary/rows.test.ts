@@ -13,7 +13,7 @@ const LATER = at('2030-01-01T00:00Z');
 const names = createWording(plainLocales.de);
 const allOpen = { get: () => true } as unknown as Map<string, boolean>;
 const rowsOf = (tally, order) =>
-  summaryRows(tally, regionsOf(tally.visitedPorts), { order, names, opened: allOpen });
+  summaryRows(tally, regionsOf(tally.visitedPorts), { order, names, opened: allOpen, filtered: false });
 const countries = (rows) =>
   rows.flatMap(({ country }) => (country ? names.countryName(country.countryCode) : []));
 
@@ -54,3 +54,15 @@ it('lists every pin of the chart exactly once, in any order', () =>
       );
     }),
   ));
+
+it('calls a country new only where the whole logbook is in view', () => {
+  const tally = tallyLogbook([sailing('2031-01-01', ['naples', 'palermo', 'valletta'])], LATER);
+  const marks = (filtered) =>
+    summaryRows(tally, [], { order: 'name', names, opened: allOpen, filtered }).flatMap((row) =>
+      row.kind === 'aheadPort' ? row.newCountry : [],
+    );
+  expect([marks(false), marks(true)]).toEqual([
+    [true, false, true],
+    [false, false, false],
+  ]);
+});

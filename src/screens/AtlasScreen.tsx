@@ -23,7 +23,7 @@ export function AtlasScreen(): ReactElement {
       fullWidth
       actions={voyages?.[0] && <ScopePill voyages={voyages} scope={scope} onChange={setChosen} />}
     >
-      {shown && <Atlas key={JSON.stringify(scope)} voyages={shown} />}
+      {shown && <Atlas key={JSON.stringify(scope)} voyages={shown} filtered={scope.kind !== 'all'} />}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { plotVoyages } from '../../lib/chart/plot';
@@ -8,13 +8,14 @@ import { useAtlasPreferences } from '../../store/atlasPreferences';
 import { useWording } from '../../store/device';
 import { gap } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
+import { BlankSlate } from '../../ui/BlankSlate';
 import { Readouts } from '../../ui/Readouts';
 import { Column } from '../../ui/layout';
 import { useScrollHold } from '../../ui/platform/dragSurface';
 import { LongList } from '../../ui/scrolling';
 import { useWindowShape } from '../../ui/useWindowShape';
 import { RouteMap } from '../chart/RouteMap';
-import { FirstCruiseSlate } from './FirstCruiseSlate';
+import { NewCruiseButtons } from '../logbook/NewCruiseButtons';
 import { NoPortsYet } from './NoPortsYet';
 import { SummaryItem } from './SummaryItem';
 import { UnmatchedCalls } from './UnmatchedCalls';
@@ -22,8 +23,14 @@ import { type SummaryRow, summaryRows } from './summaryRows';
 import { useMapHeight } from './useMapHeight';
 import { useTally } from './useTally';
 
-/** The chart and the countries-and-ports summary of some cruises, the earliest start first. */
-export function Atlas({ voyages }: { voyages: readonly Voyage[] }): ReactElement {
+interface Props {
+  /** The earliest start first. */
+  voyages: readonly Voyage[];
+  filtered: boolean;
+}
+
+/** The chart and the countries-and-ports summary of some cruises. */
+export const Atlas = memo(function Atlas({ voyages, filtered }: Props): ReactElement {
   const wording = useWording();
   const { t, number } = wording;
   const { wide } = useWindowShape();
@@ -36,8 +43,8 @@ export function Atlas({ voyages }: { voyages: readonly Voyage[] }): ReactElement
   const plot = useMemo(() => plotVoyages(voyages, tally.visits), [voyages, tally]);
   const regions = useMemo(() => regionsOf(tally.visitedPorts), [tally]);
   const rows = useMemo(
-    () => summaryRows(tally, regions, { order, names: wording, opened }),
-    [tally, regions, order, wording, opened],
+    () => summaryRows(tally, regions, { order, names: wording, opened, filtered }),
+    [tally, regions, order, wording, opened, filtered],
   );
   const onOpen = useCallback(
     (key: string, open: boolean) => setOpened((before) => new Map(before).set(key, open)),
@@ -81,11 +88,9 @@ export function Atlas({ voyages }: { voyages: readonly Voyage[] }): ReactElement
             latest ? (
               <NoPortsYet cruiseId={latest.cruise.id} />
             ) : (
-              <FirstCruiseSlate
-                icon="public"
-                title={t('atlas.empty.title')}
-                message={t('atlas.empty.message')}
-              />
+              <BlankSlate icon="public" title={t('atlas.empty.title')} message={t('atlas.empty.message')}>
+                <NewCruiseButtons />
+              </BlankSlate>
             )
           }
           ListFooterComponent={
@@ -102,12 +107,12 @@ export function Atlas({ voyages }: { voyages: readonly Voyage[] }): ReactElement
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   mapPane: { flex: 1, paddingLeft: gap.l, paddingTop: gap.xs, paddingBottom: gap.l },
-  listPane: { width: 400 },
+  listPane: { width: 380 },
   onlyPane: { flex: 1 },
   footer: { paddingTop: gap.l },
 });

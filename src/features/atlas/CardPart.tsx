@@ -32,6 +32,8 @@ export function CardPart({ first, last, now, children }: Props): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   part: {
+    // Reaches under the slice above, since rows of fractional height would leave a hairline.
+    marginTop: -1,
     backgroundColor: palette.surface,
     borderColor: palette.border,
     borderLeftWidth: 1,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { type Voyage, isCall } from '../../lib/voyage/voyage';
 import { useWording } from '../../store/device';
@@ -10,7 +10,10 @@ import { Panel } from '../../ui/Panel';
 export function UnmatchedCalls({ voyages }: { voyages: readonly Voyage[] }): ReactNode {
   const { t, stopName } = useWording();
   const navigation = useNavigation();
-  const unmatched = voyages.flatMap(({ stops }) => stops.filter((stop) => !stop.port && isCall(stop)));
+  const unmatched = useMemo(
+    () => voyages.flatMap(({ stops }) => stops.filter((stop) => !stop.port && isCall(stop))),
+    [voyages],
+  );
   const [first] = unmatched;
   return (
     first && (

@@ -16,22 +16,24 @@ export type SummaryRow = { key: string } & (
   | { kind: 'port'; tally: PortTally; last: boolean }
 );
 
-export interface Arrangement {
+interface Arrangement {
   order: PlaceOrder;
   names: PlaceNames;
   /** The cards that the user has opened or closed, by key. */
   opened: ReadonlyMap<string, boolean>;
+  /** Only some cruises are tallied, so a country that they lack need not be new to the user. */
+  filtered: boolean;
 }
 
 /** Up to this many ports, every country starts open; beyond it, only the first. */
 const FEW_PORTS = 8;
 
-function aheadRows(group: AheadGroup, tally: Tally, { opened }: Arrangement): SummaryRow[] {
+function aheadRows(group: AheadGroup, tally: Tally, { opened, filtered }: Arrangement): SummaryRow[] {
   const additions = tally[group];
   const { ports } = additions;
   if (!ports.length) return [];
   const open = opened.get(group) ?? !tally.ports;
-  const countriesLeft = new Set(additions.countryCodes);
+  const countriesLeft = new Set(filtered ? [] : additions.countryCodes);
   const portRows = (open ? ports : []).map((port): SummaryRow => ({
     kind: 'aheadPort',
     key: `port ${port.port.id}`,

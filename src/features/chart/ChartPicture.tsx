@@ -37,7 +37,7 @@ export const ChartPicture = memo(function ChartPicture({
   const { portName } = useWording();
   const size = { width: frame.width + 2 * margin, height: frame.height + 2 * margin };
   const busy = plot.legs.length > MANY_LEGS;
-  const radius = isClose(view) ? 3.8 : busy ? 2 : 3;
+  const radius = isClose(view) ? 3.6 : busy ? 1.6 : 2.7;
   const [sailed, ahead] = partition(plot.legs, (leg) => leg.sailed);
   const discs = (pins: readonly Pin[], wanted: number): string =>
     discsPath(
@@ -47,12 +47,13 @@ export const ChartPicture = memo(function ChartPicture({
       size,
     );
   const pinsThatAre = (wanted: Standing): Pin[] => plot.pins.filter(({ standing }) => standing === wanted);
-  const labels = placeLabels(plot.pins, portName, view, frame, covered);
+  const reached = discs([...pinsThatAre('counted'), ...pinsThatAre('today')], radius);
+  const labels = placeLabels(plot, portName, view, frame, covered);
 
   return (
     <Svg {...size}>
       <Land view={view} size={size} visitedCountries={plot.visitedCountries} />
-      <Path d={discs(smallCountryPins(plot, view.scale), radius * 2.2)} fill={palette.chartVisited} />
+      <Path d={discs(smallCountryPins(plot, view.scale, radius), radius * 2.3)} fill={palette.chartVisited} />
       <G fill="none" strokeLinejoin="round">
         <Path
           d={legsPath(ahead, view, size)}
@@ -79,12 +80,9 @@ export const ChartPicture = memo(function ChartPicture({
         stroke={palette.now}
         strokeWidth={1.6}
       />
-      <Path
-        d={discs([...pinsThatAre('counted'), ...pinsThatAre('today')], radius)}
-        fill={palette.now}
-        stroke={palette.chartSea}
-        strokeWidth={0.7}
-      />
+      {/* The outline lies underneath, so that crowded pins merge rather than blot each other out. */}
+      <Path d={reached} fill="none" stroke={palette.chartSea} strokeWidth={1.4} />
+      <Path d={reached} fill={palette.now} />
       {/* The names twice, since phones cannot paint an outline behind its letters. */}
       {[palette.chartSea, 'none'].map((halo) => (
         <G

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { unproject } from '../../lib/chart/mercator';
@@ -23,6 +23,7 @@ export function GoogleRoutes({ plot, fitted, onPinsPress, onHold, standIn }: Pro
   const palette = usePalette();
   const { portName } = useWording();
   const [loaded, setLoaded] = useState(false);
+  useEffect(() => () => onHold(false), [onHold]);
   return (
     <>
       <View

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import type { Point } from '../../lib/chart/mercator';
@@ -49,6 +49,8 @@ function gripOf({ nativeEvent }: GestureResponderEvent, origin: Point): Grip {
 export function useChartTouch(chart: ChartView, frame: Size, { onTap, onHold }: Handlers): ViewProps {
   const gesture = useRef<Gesture>(null);
   const lastIdleTap = useRef(-Infinity);
+  // Google Maps may take the chart's place under a finger.
+  useEffect(() => () => onHold(false), [onHold]);
 
   function begin(event: GestureResponderEvent): boolean {
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;

@@ -1,16 +1,17 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, memo, useMemo } from 'react';
 
 import type { Money } from '../../lib/money/totals';
 import { historyOf } from '../../lib/summary/history';
 import type { Voyage } from '../../lib/voyage/voyage';
 import { useWording } from '../../store/device';
 import { AppText } from '../../ui/AppText';
+import { BlankSlate } from '../../ui/BlankSlate';
 import { Readouts } from '../../ui/Readouts';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Column } from '../../ui/layout';
 import { Scroller } from '../../ui/scrolling';
-import { FirstCruiseSlate } from '../atlas/FirstCruiseSlate';
 import { useTally } from '../atlas/useTally';
+import { NewCruiseButtons } from '../logbook/NewCruiseButtons';
 import { CruisingHistory } from './CruisingHistory';
 import { Spending } from './Spending';
 import { YearBars } from './YearBars';
@@ -20,7 +21,7 @@ interface Props {
   spending: readonly Money[];
 }
 
-export function Insights({ voyages, spending }: Props): ReactElement {
+export const Insights = memo(function Insights({ voyages, spending }: Props): ReactElement {
   const { t, number } = useWording();
   const tally = useTally(voyages);
   const history = useMemo(() => historyOf(tally), [tally]);
@@ -53,14 +54,16 @@ export function Insights({ voyages, spending }: Props): ReactElement {
         </>
       ) : (
         <>
-          <FirstCruiseSlate
+          <BlankSlate
             icon="insights"
             title={t('insights.empty.title')}
             message={t(voyages.length ? 'insights.empty.booked' : 'insights.empty.message')}
-          />
+          >
+            <NewCruiseButtons />
+          </BlankSlate>
           {spending.length > 0 && <Spending totals={spending} />}
         </>
       )}
     </Scroller>
   );
-}
+});

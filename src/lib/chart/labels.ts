@@ -1,6 +1,8 @@
+import { partition } from 'es-toolkit/array';
+
 import type { Port } from '../records/types';
 import type { Point } from './mercator';
-import type { Pin } from './plot';
+import type { Leg, Plot } from './plot';
 import { type Size, type Viewport, inFrame, isClose } from './viewport';
 
 export interface Box extends Point, Size {}
@@ -35,9 +37,31 @@ function placesBeside({ x, y }: Point, width: number): (Box & Pick<Label, 'ancho
   ];
 }
 
+/** The directions in which legs leave a port, each of length 1. */
+function headingsFrom(port: Port, legs: readonly Leg[]): Point[] {
+  return legs.flatMap(({ from, to, line }) => {
+    if (from.id !== port.id && to.id !== port.id) return [];
+    const [start, next] = from.id === port.id ? line : [line.at(-1), line.at(-2)];
+    const [x, y] = [next!.x - start!.x, next!.y - start!.y];
+    const length = Math.hypot(x, y) || 1;
+    return { x: x / length, y: y / length };
+  });
+}
+
+/** Places that no leg runs through come first. */
+function clearOfLegs<T extends Box>(places: T[], at: Point, headings: readonly Point[]): T[] {
+  const isCrossed = (box: Box): boolean =>
+    headings.some(({ x, y }) =>
+      [12, 24, 40].some((along) =>
+        overlap(box, { x: at.x + x * along, y: at.y + y * along, width: 0, height: 0 }),
+      ),
+    );
+  return partition(places, (box) => !isCrossed(box)).flat();
+}
+
 /** Names as many pins as there is room for, in their order, clear of each other and of `covered`. */
 export function placeLabels(
-  pins: readonly Pin[],
+  { pins, legs }: Plot,
   nameOf: (port: Port) => string,
   view: Viewport,
   size: Size,
@@ -57,7 +81,8 @@ export function placeLabels(
   ];
   return shown.flatMap(({ port, at }) => {
     const text = nameOf(port);
-    const place = placesBeside(at, text.length * LETTER_WIDTH).find(
+    const places = placesBeside(at, text.length * LETTER_WIDTH);
+    const place = clearOfLegs(places, at, headingsFrom(port, legs)).find(
       (box) => holds(box, box.width, box.height) && !taken.some((other) => overlap(box, other)),
     );
     if (!place) return [];

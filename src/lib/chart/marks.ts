@@ -3,8 +3,6 @@ import type { Leg, Pin, Plot } from './plot';
 import { countrySpan } from './sheets';
 import { type Size, type Viewport, inFrame } from './viewport';
 
-/** In points. A country drawn smaller than this would hide under its own pin. */
-const SMALLEST_FILL = 9;
 const FINGER_REACH = 24;
 /** Pins whose distances from a tap differ by less than this could each have been meant. */
 const DOUBT = 5;
@@ -35,7 +33,7 @@ export function legsPath(legs: readonly Leg[], view: Viewport, size: Size): stri
   return path;
 }
 
-/** One SVG path with a disc at each point in the frame. Discs that would coincide are drawn once. */
+/** One SVG path with a disc at each point in the frame. Of discs that nearly coincide, one is drawn. */
 export function discsPath(points: readonly Point[], radius: number, view: Viewport, size: Size): string {
   const outline = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
   const taken = new Set<number>();
@@ -45,7 +43,7 @@ export function discsPath(points: readonly Point[], radius: number, view: Viewpo
     if (y < -radius || y > size.height + radius) continue;
     const first = nearest - Math.floor((nearest + radius) / view.scale) * view.scale;
     for (let x = first; x <= size.width + radius; x += view.scale) {
-      const cell = Math.round(y / 2) * size.width + Math.round(x / 2);
+      const cell = Math.round(y / radius) * size.width + Math.round(x / radius);
       if (taken.has(cell)) continue;
       taken.add(cell);
       path += `M${rounded(x)} ${rounded(y)}${outline}`;
@@ -54,10 +52,10 @@ export function discsPath(points: readonly Point[], radius: number, view: Viewpo
   return path;
 }
 
-/** The visited ports of countries too small to fill at this scale, which get a mark instead. */
-export function smallCountryPins({ pins }: Plot, scale: number): Pin[] {
+/** The visited ports of countries whose fill would hide under a pin at this scale, which get a mark instead. */
+export function smallCountryPins({ pins }: Plot, scale: number, pinRadius: number): Pin[] {
   return pins.filter(
-    ({ port, visitCount }) => visitCount > 0 && countrySpan(port.countryCode) * scale < SMALLEST_FILL,
+    ({ port, visitCount }) => visitCount > 0 && countrySpan(port.countryCode) * scale < 3 * pinRadius,
   );
 }
 

@@ -29,8 +29,9 @@ function leastScale({ width }: Size): number {
 /** Within the zoom limits and the chart's top and bottom. East and west it runs on for ever. */
 export function keepOnChart({ x, y, scale: wanted }: Viewport, size: Size): Viewport {
   const scale = clamp(wanted, leastScale(size), GREATEST_SCALE);
-  const reach = Math.min(size.height / scale, CHART_BOTTOM - CHART_TOP) / 2;
-  return { x, y: clamp(y, CHART_TOP + reach, CHART_BOTTOM - reach), scale };
+  const reach = size.height / scale / 2;
+  // A frame taller than the world gets more Arctic sea, since Antarctica has no lower coast to show.
+  return { x, y: Math.min(Math.max(y, CHART_TOP + reach), CHART_BOTTOM - reach), scale };
 }
 
 /** The shortest stretch of longitude that holds every point: the world without its widest gap. */

@@ -160,7 +160,7 @@ test('a tap between two pins asks which port was meant', async ({ page }) => {
   const crossing = sailing('2025-11-01', ['naples', 'palermo', 'miami']);
   await openApp(page, { logbook: recordsOf([crossing]), at: '/atlas' });
   const naples = await placeOf(page, 'Naples');
-  await page.touchscreen.tap(naples.x, naples.y + 8);
+  await page.touchscreen.tap(naples.x, naples.y - 4);
   await sheet(page).getByText('Palermo').click();
   await expect(page.getByRole('heading', { name: 'Palermo' })).toBeVisible();
 });

@@ -8,7 +8,7 @@ import { unproject } from '../../src/lib/chart/mercator';
 import { type Source, lineOf } from './sources';
 
 /** One piece of land, and the ISO 3166 code whose visit fills it. */
-export type Piece = Polygon & { id: string };
+type Piece = Polygon & { id: string };
 
 /** ISO 3166 keeps this code free, so land that has none is never filled. */
 const NO_COUNTRY = 'ZZ';

@@ -19,26 +19,10 @@ export function Land({ view, size, visitedCountries }: Props): ReactElement[] {
       <G key={copy} transform={transform}>
         {land ? <Path d={land} fill={chartLand} /> : null}
         {visited ? <Path d={visited} fill={chartVisited} /> : null}
-        {borders ? (
-          <Path
-            d={borders}
-            fill="none"
-            stroke={chartSea}
-            strokeOpacity={0.7}
-            strokeWidth={0.8 * point}
-            strokeLinejoin="bevel"
-          />
-        ) : null}
-        {rivers ? (
-          <Path
-            d={rivers}
-            fill="none"
-            stroke={primary}
-            strokeOpacity={0.22}
-            strokeWidth={0.8 * point}
-            strokeLinejoin="bevel"
-          />
-        ) : null}
+        <G fill="none" strokeWidth={0.8 * point} strokeLinejoin="bevel">
+          {borders ? <Path d={borders} stroke={chartSea} strokeOpacity={0.7} /> : null}
+          {rivers ? <Path d={rivers} stroke={primary} strokeOpacity={0.22} /> : null}
+        </G>
         {lakes ? <Path d={lakes} fill={chartSea} /> : null}
       </G>
     ),

@@ -86,8 +86,11 @@ export function useChartTouch(chart: ChartView, frame: Size, { onTap, onHold }: 
     onHold(false);
   }
 
-  function release({ nativeEvent: { timestamp } }: GestureResponderEvent): void {
+  function release(event: GestureResponderEvent): void {
     if (!gesture.current) return;
+    // A browser follows a touch with a click, which would land on whatever the tap has just opened.
+    event.preventDefault();
+    const { timestamp } = event.nativeEvent;
     const { grip, isTap, speed } = gesture.current;
     letGo();
     if (!isTap) {

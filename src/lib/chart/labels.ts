@@ -7,7 +7,7 @@ import { type Size, type Viewport, inFrame, isClose } from './viewport';
 
 export interface Box extends Point, Size {}
 
-export interface Label extends Box {
+interface Label extends Box {
   portId: string;
   text: string;
   /** The side of the box that the text keeps to, which is that of its pin. */

@@ -2,7 +2,7 @@ import { TILE_SEPARATOR, sheetFor } from './sheets';
 import type { Size, Viewport } from './viewport';
 
 /** SVG paths for one copy of the world, and the SVG transform that puts them in the frame. */
-export interface LandDrawing {
+interface LandDrawing {
   transform: string;
   /** The length of one point in the paths' units, for line widths. */
   point: number;

@@ -6,7 +6,7 @@ import { type NightsAboard, type Stretch, nightsAboard, yearOf } from './nights'
 import { type CountryTally, type PortTally, countriesOf, portsOf } from './places';
 import { type Visit, inSailingOrder, visitsOf } from './visits';
 
-export interface Totals {
+interface Totals {
   cruises: number;
   seaDays: number;
   ports: number;

@@ -42,7 +42,7 @@ export function iCloudPhone(server: Map<string, Uint8Array>) {
         ? [...listed]
             .filter((name) => groupOf(name) === group)
             .map((name) => ({ name, handle: name, state: stateOf(name) }))
-        : undefined,
+        : null,
     async read(name) {
       wanted.add(name);
       return here.get(name) ?? null;

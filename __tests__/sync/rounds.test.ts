@@ -122,6 +122,18 @@ describe('a cloud that fails', () => {
     expect(cloud.files.has(name)).toBe(true);
   });
 
+  it("lets no file that takes another cruise's stop hold up the rest", async () => {
+    const { phone, tablet, cloud, stop } = await twoDevices();
+    const [stranger, odd, sound] = [await device(cloud), aCruise(), aCruise()];
+    await stranger.write('09:00', { put: { cruise: [odd], stop: [{ ...stop, cruiseId: odd.id }] } });
+    stranger.parts.cloud = { ...cloud, list: async () => [] };
+    await stranger.sync();
+    await phone.write('10:00', { put: { cruise: [sound] } });
+    await phone.sync();
+    expect((await tablet.sync()).faults).toMatchObject([{ key: 'sync.faults.damaged' }]);
+    expect(await tablet.contents()).toMatchObject({ cruise: [{}, {}], stop: [{ cruiseId: stop.cruiseId }] });
+  });
+
   it('never stores bytes that do not match their name', async () => {
     const { cloud, cruise, photos } = await twoDevices();
     cloud.files.set(

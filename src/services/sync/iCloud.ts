@@ -4,8 +4,8 @@ import { type CloudFile, type CloudService, Obstacle } from './cloud';
 /** The Swift module in `modules/icloud-files`. A file's handle is its path. */
 export interface ICloudFiles {
   account(): Promise<string | null>;
-  /** Nothing if iCloud did not answer in time. */
-  list(group: string): Promise<CloudFile[] | null | undefined>;
+  /** Null if iCloud did not answer in time. */
+  list(group: string): Promise<CloudFile[] | null>;
   /** Null until the file is downloaded. Asking starts that. */
   read(path: string): Promise<Uint8Array | null>;
   write(group: string, name: string, bytes: Uint8Array): Promise<string>;

@@ -1,17 +1,14 @@
 import type { Shelf } from '../../lib/sync/fileNames';
 import type { KnownFile } from '../../lib/sync/shelfFiles';
-import { type Database, LIST, selectValues } from '../db/database';
+import { type Database, LIST, selectObjects, selectValues } from '../db/database';
 
 // What this device knows of the cloud. Losing it loses nothing: all is merged and sent again.
 
-export async function readKnownFiles(db: Database, shelf?: Shelf): Promise<(KnownFile & { shelf: Shelf })[]> {
-  const rows = await selectValues<string>(
-    db,
-    `SELECT json_object('name', name, 'shelf', cruiseId, 'standing', standing, 'mergedAt', mergedAt) || '' AS value
-     FROM sync_files ${shelf === undefined ? '' : 'WHERE cruiseId IS ?'}`,
-    shelf === undefined ? [] : [shelf],
-  );
-  return rows.map((row) => JSON.parse(row) as KnownFile & { shelf: Shelf });
+export function readKnownFiles(db: Database, shelf?: Shelf): Promise<(KnownFile & { shelf: Shelf })[]> {
+  const pairs = "'name', name, 'shelf', cruiseId, 'standing', standing, 'mergedAt', mergedAt";
+  return shelf === undefined
+    ? selectObjects(db, pairs, 'SELECT * FROM sync_files')
+    : selectObjects(db, pairs, 'SELECT * FROM sync_files WHERE cruiseId IS ?', [shelf]);
 }
 
 export async function saveKnownFiles(db: Database, shelf: Shelf, files: readonly KnownFile[]): Promise<void> {

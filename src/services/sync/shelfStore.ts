@@ -1,35 +1,22 @@
-import { type RecordType, type Stamp, recordTypes } from '../../lib/records/types';
+import { type RecordType, recordTypes } from '../../lib/records/types';
 import type { Shelf } from '../../lib/sync/fileNames';
 import { versionOf } from '../../lib/sync/recordsFile';
 import type { Held } from '../../lib/sync/shelfFiles';
 import { type History, type Version, historyOf, keyOf, portIdsOf } from '../../lib/sync/versions';
-import { type Database, LIST, type SqlValue, selectValues } from '../db/database';
+import { type Database, LIST, type SqlValue, selectObjects, selectValues } from '../db/database';
 import { selectRecords } from '../db/records';
 
-type StateRow = [
-  type: RecordType,
-  id: string,
-  pending: number,
-  changeTag: string | null,
-  history: History | null,
-];
-type TombstoneRow = [type: RecordType, id: string, deletedAt: Stamp];
+type StateRow = Pick<Version, 'type' | 'id'> & {
+  pending: number;
+  changeTag: string | null;
+  history: History | null;
+};
 
+const KEY_PAIRS = "'type', recordType, 'id', recordId";
 const KEYS = '(recordType, recordId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 function keysOf(versions: readonly Version[]): string {
   return JSON.stringify(versions.map(({ type, id }) => [type, id]));
-}
-
-async function selectRows<Row>(
-  db: Database,
-  columns: string,
-  from: string,
-  params: SqlValue[],
-): Promise<Row[]> {
-  const sql = `SELECT json_group_array(json_array(recordType, recordId, ${columns})) AS json FROM ${from}`;
-  const [row] = await db.getAllAsync<{ json: string }>(sql, params);
-  return JSON.parse(row!.json) as Row[];
 }
 
 /** Adds the tombstones and sync states that `where` selects to the living versions. */
@@ -39,20 +26,23 @@ async function withStates(
   where: string,
   params: SqlValue[],
 ): Promise<Held[]> {
-  const tombstones = await selectRows<TombstoneRow>(db, 'deletedAt', `tombstones WHERE ${where}`, params);
-  const rows = await selectRows<StateRow>(
+  const tombstones = await selectObjects<Version>(
     db,
-    'pending, changeTag, json(history)',
-    `sync_state WHERE ${where}`,
+    `${KEY_PAIRS}, 'stamp', deletedAt, 'fields', NULL`,
+    `SELECT * FROM tombstones WHERE ${where}`,
     params,
   );
-  const states = new Map(rows.map(([type, id, ...state]) => [keyOf({ type, id }), state]));
-  return [...living, ...tombstones.map(([type, id, stamp]) => ({ type, id, stamp, fields: null }))].map(
-    (version) => {
-      const [pending = 1, changeTag = null, history] = states.get(keyOf(version)) ?? [];
-      return { version: { ...version, ...history }, pending: Boolean(pending), changeTag };
-    },
+  const rows = await selectObjects<StateRow>(
+    db,
+    `${KEY_PAIRS}, 'pending', pending, 'changeTag', changeTag, 'history', json(history)`,
+    `SELECT * FROM sync_state WHERE ${where}`,
+    params,
   );
+  const states = new Map(rows.map((row) => [keyOf(row), row]));
+  return [...living, ...tombstones].map((version) => {
+    const { pending = 1, changeTag = null, history } = states.get(keyOf(version)) ?? {};
+    return { version: { ...version, ...history }, pending: Boolean(pending), changeTag };
+  });
 }
 
 async function selectVersions(

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 
+import { Fault } from '../../lib/fault';
 import { RECORDS_GROUP, type Shelf, recordsFileName, shelfIn } from '../../lib/sync/fileNames';
 import { decodeRecordsFile, encodeRecordsFile } from '../../lib/sync/recordsFile';
 import { type Arrival, type KnownFile, needsRewriting } from '../../lib/sync/shelfFiles';
@@ -53,7 +54,12 @@ async function receive(round: Round, view: ShelfView): Promise<void> {
   // A file that is on its way probably replaces those that vanished.
   const vanished = awaited ? [] : knownNames.filter((name) => !view.listed[name]);
   if (!arrivals.length && !vanished.length) return;
-  const { held, files } = await mergeShelf(round, view.shelf, { arrivals, vanished });
+  const { held, files } = await mergeShelf(round, view.shelf, { arrivals, vanished }).catch(
+    (cause: unknown) => {
+      // The write path refused the records, as when a file reuses another cruise's ids.
+      throw cause instanceof Fault ? new Fault('sync.faults.damaged', {}, { cause }) : cause;
+    },
+  );
   view.known = files;
   view.unsent = held.some(({ changeTag }) => !changeTag);
 }
@@ -105,7 +111,7 @@ export async function syncRecords(round: Round): Promise<Set<Shelf>> {
   const stored = new Set<Shelf>();
   for (const view of await survey(round)) {
     if (round.shouldStop()) break;
-    await receive(round, view);
+    await carryingOn(round, () => receive(round, view));
     view.unsent ||= needsRewriting(view.known, round.clock());
     if (view.unsent && !isFull(round)) await carryingOn(round, () => send(round, view));
     if (await clearReplaced(round, view)) stored.add(view.shelf);

@@ -9,7 +9,8 @@ import { allPlaces, cataloguePort, leadingPortOf } from '../../src/lib/ports/cat
 import { countryCodes, countryName, flagOf } from '../../src/lib/ports/countries';
 import { nauticalMiles } from '../../src/lib/ports/distance';
 import { ranks } from '../../src/lib/ports/place';
-import { regionIds, regionOf } from '../../src/lib/ports/regions';
+import { regionIds } from '../../src/lib/ports/regionIds';
+import { regionOf } from '../../src/lib/ports/regions';
 import { recordSchemas } from '../../src/lib/records/schemas';
 
 const places = allPlaces();

@@ -55,6 +55,9 @@ describe('the picker', () => {
     ['Reykjavik, Island', 'Reykjavík IS'],
     ['Port of Kiel (overnight) 08:00', 'Kiel DE'],
     ['Porto', 'Porto PT'],
+    ['Basel St. Johann', 'Basel CH'],
+    ['Willemstad, Netherlands', 'Willemstad NL'],
+    ['Willemstad, Netherlands Antilles', 'Willemstad CW'],
   ])('reads the itinerary line "%s"', (text, port) => expect(first(text)).toBe(port));
 
   test.each([
@@ -90,6 +93,15 @@ describe('the picker', () => {
     expect(first('pal', { visitedIds: new Set(['ITPMO']) })).toBe('Palermo IT');
   });
 
+  test("a half-typed name counts for more in the reader's language", () => {
+    const position = (language) => searchPorts('ne', { language }).findIndex(({ id }) => id === 'ITNAP');
+    expect(position('de')).toBeLessThan(position('en'));
+  });
+
+  test('one word in common with a longer name is no reason to offer a port', () => {
+    expect(searchPorts('Drake Xylophone')).toEqual([]);
+  });
+
   test('what is written outweighs any preference', () => {
     expect(first('Cartagena, Colombia', { ...near('ESBCN'), visitedIds: new Set(['ESCAR']) })).toBe(
       'Cartagena CO',
@@ -105,7 +117,7 @@ describe('the picker', () => {
       lon: 1.5,
       timezone: 'Europe/Andorra',
     };
-    for (const text of ['opas', 'Opas Steg, Andorra', 'steg andorra', 'Opsa Steg']) {
+    for (const text of ['opas', 'Opas Steg, Andorra', 'steg andorra', 'Andorra', 'Opsa Steg']) {
       expect(searchPorts(text, { ownPorts: [own] })[0]).toBe(own);
     }
     const greek = { ...own, name: 'Λιμανάκι', countryCode: 'GR' };

@@ -1,13 +1,16 @@
 import { uniq } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 
+import { countryCodes } from '../../src/lib/ports/countries';
 import { type NameKind, nameKinds, radix, ranks } from '../../src/lib/ports/place';
 import { fieldEnd, lineEnd } from '../../src/lib/ports/sortedLines';
 import { isFiller, keysOf, partKeysOf, wordsOf } from '../../src/lib/ports/words';
 import { type Entry, bareName } from './entry';
-import { qualifiersOf } from './qualifiers';
+import { countryQualifier, qualifiersOf } from './qualifiers';
 
 const isLocode = (id: string): boolean => /^[A-Z]{2}[A-Z2-9]{3}$/.test(id);
+
+const keysOfAll = (names: string[]): string[] => names.map(wordsOf).flatMap(keysOf);
 
 const lineOf = (fields: (string | number)[]): string => fields.join(fieldEnd) + lineEnd;
 
@@ -25,16 +28,15 @@ function shelve(lines: string[]): { text: string; referenceOf: (line: string) =>
 /** Each key of a place, with the best kind of name that gives it. */
 function keyKindsOf(entry: Entry): Map<string, NameKind> {
   const own = [entry.name, entry.nameDe ?? []].flat().map(bareName);
-  const keys = (names: string[]) => names.map(wordsOf).flatMap(keysOf);
   const parts =
     entry.rank >= ranks.harbour ? [...own, ...entry.aliases].map(wordsOf).flatMap(partKeysOf) : [];
   const spellings = entry.spellings.filter((name) => !wordsOf(name).every(isFiller));
   const worstFirst: [NameKind, string[]][] = [
-    [nameKinds.spelling, keys([...spellings, ...(isLocode(entry.id) ? [entry.id] : [])])],
+    [nameKinds.spelling, keysOfAll([...spellings, ...(isLocode(entry.id) ? [entry.id] : [])])],
     [nameKinds.part, parts],
-    [nameKinds.gateway, keys(entry.gateways)],
-    [nameKinds.alias, keys(entry.aliases)],
-    [nameKinds.own, keys(own)],
+    [nameKinds.gateway, keysOfAll(entry.gateways)],
+    [nameKinds.alias, keysOfAll(entry.aliases)],
+    [nameKinds.own, keysOfAll(own)],
   ];
   return new Map(worstFirst.flatMap(([kind, keys]) => keys.map((key) => [key, kind] as const)));
 }
@@ -67,6 +69,13 @@ export function encode(entries: readonly Entry[]): Record<'catalogue' | 'names',
     towns: [] as string[],
     qualifiers: [] as string[],
   };
+  // Every country can be named, since a port of the user's own may lie in one that has no row.
+  for (const { id, names: spellings } of [
+    ...countryCodes.map(countryQualifier),
+    ...entries.flatMap(qualifiersOf),
+  ]) {
+    names.qualifiers.push(...keysOfAll(spellings).map((key) => lineOf([key, id])));
+  }
   const lists = new Map<string, string[]>();
   for (const entry of [...entries].sort((a, b) => b.rank - a.rank)) {
     const reference = rows.referenceOf(rowOf(entry));
@@ -76,12 +85,6 @@ export function encode(entries: readonly Entry[]): Record<'catalogue' | 'names',
       names[shelf].push(lineOf([key, kind + reference]));
     }
     for (const qualifier of qualifiersOf(entry)) {
-      names.qualifiers.push(
-        ...qualifier.names
-          .map(wordsOf)
-          .flatMap(keysOf)
-          .map((key) => lineOf([key, qualifier.id])),
-      );
       // A country without a port is listed by its largest town.
       const isListed = qualifier.lists && (isPort || !lists.has(qualifier.id));
       if (isListed) lists.set(qualifier.id, [...(lists.get(qualifier.id) ?? []), reference]);

@@ -5,7 +5,7 @@ import { stateMark } from '../../src/lib/ports/place';
 import { type Entry, nameKey } from './entry';
 
 /** What an itinerary may write after a port's name, and a cruiser may type to list ports. */
-export interface Qualifier {
+interface Qualifier {
   id: string;
   names: string[];
   /** False for what only confirms a port: "Denmark" fits Tórshavn, but should not list it. */
@@ -62,11 +62,16 @@ function namesOfCountry(code: string): string[] {
   return [...countryNames(code, 'en'), ...countryNames(code, 'de'), ...others];
 }
 
+export function countryQualifier(code: string): Qualifier {
+  return { id: code, names: namesOfCountry(code), lists: true };
+}
+
+/** The country comes first and the region second. */
 export function qualifiersOf({ countryCode, region, areas }: Entry): Qualifier[] {
   const state = Object.keys(territoriesOf).find((code) => territoriesOf[code]!.includes(countryCode));
 
   return [
-    { id: countryCode, names: namesOfCountry(countryCode), lists: true },
+    countryQualifier(countryCode),
     { id: region, names: [en.regions[region], de.regions[region]], lists: true },
     { id: `~${countryCode}`, names: [countryCode], lists: false },
     ...(state ? [{ id: stateMark + state, names: namesOfCountry(state), lists: false }] : []),

@@ -18,8 +18,11 @@ export interface Hit {
 /** Each place that the query may mean, with the ways in which it fits. */
 export type Candidates = Map<Place, Hit[]>;
 
+// By the letters of `nameKinds`.
 const wholePoints: Record<NameKind, number> = { n: 34, a: 30, s: 24, g: 24, p: 15 };
 const startPoints: Record<NameKind, number> = { n: 5, a: 0, s: 0, g: 1, p: -4 };
+/** Added in proportion to how much of the name has been typed. */
+const nearlyWholePoints = 4;
 const slipPoints = { one: 6, two: 0, inStart: -14 };
 const obscurePoints = 8;
 const listedPoints = { whole: 23, start: -6 };
@@ -34,19 +37,22 @@ function add(candidates: Candidates, place: Place, hit: Hit): void {
   else candidates.set(place, [hit]);
 }
 
-function addName(candidates: Candidates, { key, kind, place }: Name, typed: string, { words }: Phrase): void {
+/** "Kapstadt" to an English reader, and "Cape Town" to a German one. */
+function isForeign({ key, kind, place: { port } }: Name, { language }: Query): boolean {
+  if (kind !== nameKinds.own || !port.nameDe) return false;
+  return !keysOf(wordsOf(language === 'de' ? port.nameDe : port.name)).includes(key);
+}
+
+function hitOf(name: Name, typed: string, { words }: Phrase, query: Query): Hit {
+  const { key, kind, place } = name;
   if (key !== typed) {
-    add(candidates, place, {
-      fit: 'start',
-      words,
-      points: startPoints[kind] + (4 * typed.length) / key.length,
-    });
-    return;
+    const points = startPoints[isForeign(name, query) ? nameKinds.alias : kind];
+    return { fit: 'start', words, points: points + (nearlyWholePoints * typed.length) / key.length };
   }
   const isWeak = place.rank < ranks.harbour || kind === nameKinds.spelling || kind === nameKinds.part;
   const isObscure = isWeak && key.length <= shortKey;
   const fit = kind === nameKinds.part ? 'part' : 'whole';
-  add(candidates, place, { fit, words, points: isObscure ? obscurePoints : wholePoints[kind] });
+  return { fit, words, points: isObscure ? obscurePoints : wholePoints[kind] };
 }
 
 /** Places whose name the query holds, or the start of whose name. */
@@ -64,7 +70,7 @@ export function addNamed(candidates: Candidates, query: Query): void {
         names.push(...namesStartingWith(typed, 'ports'));
         if (phrase.isLast && typed.length >= shortKey) names.push(...namesStartingWith(typed, 'towns'));
       }
-      for (const name of names) addName(candidates, name, typed, phrase);
+      for (const name of names) add(candidates, name.place, hitOf(name, typed, phrase, query));
       if (names.length > 0 && typed === phrase.keys.at(-1)) settledStart = phrase.start;
     }
   }
@@ -130,7 +136,7 @@ export function addOwn(candidates: Candidates, query: Query, ownPlaces: readonly
       const typed = phrase.keys.at(-1)!;
       for (const name of names) {
         const start = phrase.keys.find((key) => name.key.startsWith(key));
-        if (start) addName(candidates, name, start, phrase);
+        if (start) add(candidates, place, hitOf(name, start, phrase, query));
         else if (typed.length > shortKey && isSlipOf(typed, name.key, 1)) {
           add(candidates, place, { fit: 'slip', words: phrase.words, points: slipPoints.one });
         }

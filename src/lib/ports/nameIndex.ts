@@ -14,7 +14,7 @@ export interface Name {
   place: Place;
 }
 
-export type Shelf = 'ports' | 'towns';
+type Shelf = 'ports' | 'towns';
 
 /** Enough to fill a list, however many towns start with "San". */
 const townLimit = 150;

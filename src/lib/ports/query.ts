@@ -22,6 +22,7 @@ export interface Qualifier {
 }
 
 export interface Query {
+  language: 'en' | 'de';
   /** It comes from the picker, so it may stop anywhere. A booking's line is complete. */
   typing: boolean;
   /** By their first word, and then the longest first. */
@@ -55,7 +56,7 @@ function qualifiersOf(phrase: Phrase, typing: boolean): Qualifier[] {
   return mayBeHalfTyped ? [...found('whole'), ...found('start')] : found('whole');
 }
 
-export function readQuery(text: string, typing: boolean): Query {
+export function readQuery(text: string, language: Query['language'], typing: boolean): Query {
   const line = text.slice(0, maxLetters);
   const words = wordsOf(line).slice(0, maxWords);
   const letters = plainWordsOf(line);
@@ -79,5 +80,5 @@ export function readQuery(text: string, typing: boolean): Query {
   }
   const qualifiers = phrases.flatMap((phrase) => qualifiersOf(phrase, typing));
   const qualifying = qualifiers.reduce((set, { words, halfTyped }) => (halfTyped ? set : set | words), 0);
-  return { typing, phrases, qualifiers, all, telling, qualifying };
+  return { language, typing, phrases, qualifiers, all, telling, qualifying };
 }

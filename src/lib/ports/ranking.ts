@@ -39,6 +39,8 @@ const neighbourMiles = 35;
 
 const costs = {
   stray: 26,
+  /** Less for each one more, since an unknown pier or sight often has several words. */
+  furtherStray: 12,
   /** On top of that, where the stray word names a country or state in which the place does not lie. */
   elsewhere: 14,
   filler: 10,
@@ -91,7 +93,8 @@ function rankHit(place: Place, hit: Hit, hits: Hit[], query: Query, whereabouts:
   const left = query.all & ~(explained | nearby | loose);
   const strays = left & query.telling;
   let score = hit.points + rankPoints[place.rank]! + (hit.words & 1 ? firstWordPoints : 0);
-  if (left) score -= costs.stray * countOf(strays) + costs.filler * countOf(left & ~strays);
+  if (strays) score -= costs.stray + costs.furtherStray * (countOf(strays) - 1);
+  if (left) score -= costs.filler * countOf(left & ~strays);
   if (loose) score -= costs.loose;
   if (nearby) score -= costs.neighbour;
   if (strays & query.qualifying) score -= costs.elsewhere;

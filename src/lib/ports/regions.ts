@@ -5,8 +5,6 @@ import { cataloguePlace, placesIn } from './catalogue';
 import { nauticalMiles } from './distance';
 import { type RegionId, regionIds } from './regionIds';
 
-export { type RegionId, regionIds };
-
 /** Within this of a port in its own country, a place need not be compared with the rest of the world. */
 const neighbourMiles = 150;
 

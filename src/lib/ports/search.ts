@@ -7,13 +7,13 @@ import { type Query, countOf, readQuery } from './query';
 import { type Preferences, type Ranked, rank } from './ranking';
 
 export interface SearchOptions extends Preferences {
-  /** The reader's language. Names of either language are found whatever it is. */
-  language?: 'en' | 'de';
+  /** Names of either language are found, but a half-typed one counts for more in the reader's. */
+  language?: Query['language'];
   ownPorts?: readonly Port[];
   limit?: number;
 }
 
-export interface PortMatch {
+interface PortMatch {
   port: Port | null;
   /** False where the name was mistyped or incomplete, or another port fits nearly as well. */
   sure: boolean;
@@ -44,9 +44,12 @@ function search(query: Query, options: SearchOptions): Ranked[] {
 
 /** The ports that a half-typed name, an itinerary's line or a country's name may mean, the likeliest first. */
 export function searchPorts(text: string, options: SearchOptions = {}): Port[] {
-  const ranked = search(readQuery(text, true), options);
-  // Beside places that fit every word, those that fit only some are clutter.
-  const fitting = ranked[0]?.strays === 0 ? ranked.filter(({ strays }) => !strays) : ranked;
+  const ranked = search(readQuery(text, options.language ?? 'en', true), options);
+  // A place that fits only some words is offered if they are its whole name, and the best fit is no better.
+  const isBestPartial = ranked[0]?.strays !== 0;
+  const fitting = ranked.filter(
+    ({ strays, fit }) => !strays || (isBestPartial && (fit === 'whole' || fit === 'slip')),
+  );
   return fitting.slice(0, options.limit ?? defaultLimit).map(({ place }) => place.port);
 }
 
@@ -63,7 +66,7 @@ function isPlausible({ place, fit, strays }: Ranked, query: Query): boolean {
 
 /** The port that one line of a booking names. */
 export function matchPort(text: string, options: SearchOptions = {}): PortMatch {
-  const query = readQuery(text, false);
+  const query = readQuery(text, options.language ?? 'en', false);
   const [best, ...others] = search(query, options).filter((entry) => isPlausible(entry, query));
   if (!best) return { port: null, sure: false };
   const { port } = best.place;

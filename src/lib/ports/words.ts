@@ -23,6 +23,7 @@ const fillers = new Set(
   o of on the to und via von zu ab bis
   port porto puerto hafen harbour pier quay dock terminal marina anchorage tender tendered tendering reede
   island islands isle isles insel inseln isla isola ile ilha archipelago atoll peninsula halbinsel bay bucht
+  fjord fjords havn passage transit
   city town stadt village river fluss national park nationalpark np
   cruise cruising cruises kreuzfahrt scenic sea see seetag day tag private resort beach club
   arrive arrival arrives depart departure departs embark embarkation disembark disembarkation overnight docked

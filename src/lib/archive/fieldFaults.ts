@@ -34,7 +34,7 @@ function shown(value: unknown): string {
 
 export function fieldFault(place: Place, field: string, value: unknown, reason = 'invalid'): Fault {
   const named = { within: place.within, field: `${place.path}${field}` };
-  if (value === undefined || value === null) return new Fault('files.field.missing', named);
+  if ((value ?? '') === '') return new Fault('files.field.missing', named);
   return new Fault(`files.field.${reason}`, { ...named, value: shown(value) });
 }
 

@@ -29,6 +29,11 @@ function checked(entry: ZipEntry, limit: number): ZipEntry {
   return entry;
 }
 
+/** An empty photo counts as missing. Deflate packs nothing into two bytes. */
+function isEmpty({ size, crc, packedSize }: ZipEntry): boolean {
+  return !size && !crc && packedSize <= 2;
+}
+
 /** Windows tools write backslashes, and macOS takes accented letters apart. */
 function comparable(name: string): string {
   return name.replaceAll('\\', '/').normalize('NFC');
@@ -64,7 +69,7 @@ async function openZip(source: ByteSource): Promise<Archive> {
   const folder = manifestName.slice(0, -MANIFEST_NAME.length);
   const photos = [...photoNames].flatMap(([id, name]) => {
     const entry = entries.get(folder + comparable(name));
-    return entry && (entry.size || entry.crc) ? [{ id, entry: checked(entry, READ_LIMITS.photoBytes) }] : [];
+    return entry && !isEmpty(entry) ? [{ id, entry: checked(entry, READ_LIMITS.photoBytes) }] : [];
   });
   const listed = photos.map(({ entry }) => entry);
   const photoBytes = sumBy(listed, ({ size }) => size);

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 import { type SearchOptions, matchPort } from '../ports/search';
 import type { Port } from '../records/types';
 import type { ProposedStop } from '../voyage/proposal';
@@ -8,16 +10,18 @@ export interface MatchedStop {
   port: Port | null;
 }
 
+/** The first port has none before it, so it is looked for near the first other that is certain. */
+function firstLandmark(stops: readonly BookedStop[], options: SearchOptions): Port | null {
+  for (const name of uniq(stops.flatMap(({ portName }) => portName ?? [])).slice(1)) {
+    const { port, sure } = matchPort(name, options);
+    if (sure) return port;
+  }
+  return null;
+}
+
 /** Each port is looked for near the one before, which tells Sydney in Nova Scotia from Sydney in Australia. */
 export function matchStops(stops: readonly BookedStop[], options: SearchOptions): MatchedStop[] {
-  const plainMatches = stops.map(({ kind, portName }) =>
-    kind === 'port' && portName ? matchPort(portName, options) : null,
-  );
-  // The first port has none before it, so it is looked for near the first other that is certain.
-  let near = plainMatches
-    .slice(1)
-    .find((match) => match?.sure && match.port?.id !== plainMatches[0]?.port?.id)?.port;
-
+  let near = firstLandmark(stops, options);
   return stops.map(({ kind, portName, dayDate, arrival, departure }) => {
     if (kind === 'sea' || !portName) {
       return {

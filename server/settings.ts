@@ -18,7 +18,7 @@ const settingsSchema = z
     error: 'Set both EXTRACT_MODEL_URL and EXTRACT_MODEL, or neither',
   });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 export type Environment = Readonly<Record<string, string | undefined>>;
 
 /** An empty variable counts as unset. Throws a message that names the faulty one. */

@@ -7,7 +7,7 @@ import { serve } from '@hono/node-server';
 import { createExtractApp } from './app';
 import { type Environment, readSettings } from './settings';
 
-export interface RunningServer {
+interface RunningServer {
   /** The whole address of `POST /extract`. */
   url: string;
   close(): Promise<void>;

@@ -8,7 +8,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/fields/TextField';
-import { PageFoot, Scroller } from '../../ui/scrolling';
+import { Scroller } from '../../ui/scrolling';
 import { useBookingImport } from './useBookingImport';
 
 export function BookingForm({ address }: { address: string }): ReactElement {
@@ -20,44 +20,41 @@ export function BookingForm({ address }: { address: string }): ReactElement {
   // Not `maxLength`, which would cut the end off a paste without a word.
   const isTooLong = length > MAX_BOOKING_LENGTH;
 
+  // The button scrolls with the box, since the iOS keyboard would cover the page's foot.
   return (
-    <>
-      <Scroller>
-        {status !== 'idle' && status !== 'reading' && (
-          <Notice tone="danger" message={t('booking.failed')}>
-            <AppText kind="caption" tone="muted">
-              {t(`booking.failures.${status}`)}
-            </AppText>
-          </Notice>
-        )}
-        <TextField
-          multiline
-          label={t('booking.text')}
-          placeholder={t('booking.placeholder')}
-          autoCorrect={false}
-          spellCheck={false}
-          readOnly={status === 'reading'}
-          value={text}
-          fault={isTooLong ? 'booking.tooLong' : undefined}
-          onChangeText={(typed) => editor.change({ text: typed })}
-          style={styles.box}
-        />
-        <AppText kind="caption" tone="muted">
-          {t('booking.count', { count: length, limit: number(MAX_BOOKING_LENGTH) })}
-        </AppText>
-        <Notice message={t('booking.privacy', { host: address.split('/')[2] ?? address })} />
-      </Scroller>
-      <PageFoot>
-        {!online && <Notice tone="now" message={t('booking.needsConnection')} />}
-        <ActionButton
-          label={t('booking.extract')}
-          busy={status === 'reading'}
-          disabled={!online || isTooLong || !text.trim()}
-          onPress={editor.submit}
-        />
-      </PageFoot>
-    </>
+    <Scroller>
+      <Notice message={t('booking.privacy', { host: address.split('/')[2] ?? address })} />
+      <TextField
+        multiline
+        label={t('booking.text')}
+        placeholder={t('booking.placeholder')}
+        autoCorrect={false}
+        spellCheck={false}
+        readOnly={status === 'reading'}
+        value={text}
+        fault={isTooLong ? 'booking.tooLong' : undefined}
+        onChangeText={(typed) => editor.change({ text: typed })}
+        style={styles.box}
+      />
+      <AppText kind="caption" tone="muted">
+        {t('booking.count', { count: length, limit: number(MAX_BOOKING_LENGTH) })}
+      </AppText>
+      {!online && <Notice tone="now" message={t('booking.needsConnection')} />}
+      {status !== 'idle' && status !== 'reading' && (
+        <Notice tone="danger" message={t('booking.failed')}>
+          <AppText kind="caption" tone="muted">
+            {t(`booking.failures.${status}`)}
+          </AppText>
+        </Notice>
+      )}
+      <ActionButton
+        label={t('booking.extract')}
+        busy={status === 'reading'}
+        disabled={!online || isTooLong || !text.trim()}
+        onPress={editor.submit}
+      />
+    </Scroller>
   );
 }
 
-const styles = StyleSheet.create({ box: { height: 260 } });
+const styles = StyleSheet.create({ box: { height: 220 } });

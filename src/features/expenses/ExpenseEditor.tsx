@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useEditor } from '../../hooks/useEditor';
 import { type ExpenseForm, checkExpenseForm, likelyExpenseDay } from '../../lib/money/expenseForm';
@@ -85,7 +86,7 @@ export function ExpenseEditor({
           <AppText kind="label" tone="muted" aria-hidden>
             {t('expenses.category')}
           </AppText>
-          <Row wrap role="radiogroup" aria-label={t('expenses.category')} style={{ rowGap: 0 }}>
+          <Row wrap role="radiogroup" aria-label={t('expenses.category')} style={styles.pills}>
             {expenseCategories.map((category) => (
               <Pill
                 key={category}
@@ -124,3 +125,5 @@ export function ExpenseEditor({
     </EditorPage>
   );
 }
+
+const styles = StyleSheet.create({ pills: { rowGap: 0 } });

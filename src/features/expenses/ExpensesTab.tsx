@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { groupBy } from 'es-toolkit/array';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import { useRead } from '../../hooks/useRead';
 import { type Money, totalsByCurrency } from '../../lib/money/totals';
 import type { Expense } from '../../lib/records/types';
 import type { Day } from '../../lib/time/days';
 import type { Voyage } from '../../lib/voyage/voyage';
-import { useRead } from '../../hooks/useRead';
 import { useWording } from '../../store/device';
 import { expensesRead } from '../../store/expenseReads';
 import { ActionButton } from '../../ui/ActionButton';

@@ -2,7 +2,7 @@ import { type Amount, fromMinorUnits, toMinorUnits } from './amounts';
 import { type Money, totalsByCurrency } from './totals';
 
 /** How spending stands against a budget. */
-export interface Balance {
+interface Balance {
   budget: Amount;
   /** Exactly on budget is not over. */
   isOver: boolean;
@@ -12,7 +12,7 @@ export interface Balance {
   share: number;
 }
 
-export interface Spending {
+interface Spending {
   /** In the budget's currency. */
   spent: Amount;
   balance: Balance | null;

@@ -7,7 +7,7 @@ import {
   toMinorUnits,
 } from './amounts';
 
-export type TypedAmount = { amount: Amount; fault?: never } | { amount?: never; fault: string };
+type TypedAmount = { amount: Amount; fault?: never } | { amount?: never; fault: string };
 
 const MAX_WHOLE_DIGITS = 12;
 const MAX_TYPED_LENGTH = 60;

@@ -1,7 +1,7 @@
 import { type Booking, EXTRACT_TIMEOUT_MS, bookingSchema } from '../../lib/booking/booking';
 
 export type ExtractFailure = 'noCruise' | 'unreachable' | 'serverFault';
-export type Extraction = { booking: Booking; failure?: never } | { booking?: never; failure: ExtractFailure };
+type Extraction = { booking: Booking; failure?: never } | { booking?: never; failure: ExtractFailure };
 
 /** Sends the text and nothing else. It never throws, and gives up after 15 seconds or when `request` is aborted. */
 export async function extractBooking(

@@ -14,7 +14,7 @@ export interface Row extends Marker {
 
 /** A day's place stands in the line of its date, after its date, or before it. */
 export const layouts = ['sameLine', 'dateFirst', 'placeFirst'] as const;
-export type Layout = (typeof layouts)[number];
+type Layout = (typeof layouts)[number];
 
 const MAX_ROWS = 500;
 const MAX_ROW_LINES = 8;

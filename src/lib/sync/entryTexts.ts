@@ -1,7 +1,7 @@
 import { type Living, type Version, compareText, isLiving } from './versions';
 
 /** The SHA-256 of a text's UTF-8 bytes, in hex. */
-export type TextDigest = (text: string) => Promise<string>;
+type TextDigest = (text: string) => Promise<string>;
 
 const REVISION_LENGTH = 24;
 

@@ -81,7 +81,7 @@ export function repaired(version: Version, changes: Record<string, unknown>): Ve
   return { ...version, fields: { ...version.fields, ...changes }, repairs: (version.repairs ?? 0) + 1 };
 }
 
-export interface Parent {
+interface Parent {
   key: string;
   field: string;
   /** Whether the record cannot exist without it. */

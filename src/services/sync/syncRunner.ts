@@ -6,7 +6,7 @@ export type SyncStatus =
   | { state: 'photosMissing'; count: number }
   | { state: 'failed'; error: unknown };
 
-export interface SyncRunner {
+interface SyncRunner {
   /** Rounds run only while sync is on and there is a connection. One starts as soon as both hold. */
   update(conditions: { enabled?: boolean; online?: boolean }): void;
   /** Asks for a round. One that is under way gives way to it, so that new writing never queues behind photos. */

@@ -14,7 +14,7 @@ export interface DriveAccess {
   pause?(milliseconds: number): Promise<void>;
 }
 
-export interface DriveRequest {
+interface DriveRequest {
   method?: 'POST' | 'PUT' | 'DELETE';
   url: string;
   contentType?: string;

@@ -54,6 +54,13 @@ it('cuts a long round short for a new edit or the switch, and never runs two at 
   expect([round.mock.calls.length, underWay, status()]).toEqual([2, 0, { state: 'off' }]);
 });
 
+it('keeps looking when up to date, where listings come late', async () => {
+  const round = jest.fn(async () => IN_STEP);
+  createSyncRunner(round, jest.fn(), true).update({ enabled: true });
+  await pass(60_000);
+  expect(round).toHaveBeenCalledTimes(4);
+});
+
 const failure = new Error('Broken');
 
 it.each([

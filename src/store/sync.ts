@@ -17,6 +17,7 @@ export const syncRunner = createSyncRunner(
       shouldStop,
     ),
   (status) => useSyncStatus.setState(status, true),
+  platformCloud?.listsLate,
 );
 
 /** Asks for an account where the app can. If the user cancels, nothing changes. */

@@ -22,6 +22,8 @@ export interface Cloud {
 /** A platform's cloud. */
 export interface CloudService extends Cloud {
   provider: 'iCloud' | 'Google Drive';
+  /** The system learns of other devices' files in its own time, so one listing proves little. */
+  listsLate?: boolean;
   /** Where the app can ask for an account itself. False if the user cancels. */
   signIn?(): Promise<boolean>;
 }

@@ -15,6 +15,7 @@ export interface ICloudFiles {
 export function iCloud(native: () => ICloudFiles): CloudService {
   return {
     provider: 'iCloud',
+    listsLate: true,
     async account() {
       const account = await native().account();
       if (!account) throw new Obstacle('noAccount');

@@ -15,7 +15,7 @@ interface SyncRunner {
 
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 15 * 60_000;
-const NEEDING_NO_RETRY: SyncStatus['state'][] = ['upToDate', 'noAccount', 'accountChanged'];
+const NEEDING_THE_USER: SyncStatus['state'][] = ['noAccount', 'accountChanged'];
 
 function statusOfFailure(error: unknown): SyncStatus {
   return error instanceof Obstacle ? { state: error.state } : { state: 'failed', error };
@@ -31,6 +31,7 @@ function statusOf({ faults, waiting, missingPhotos }: Outcome): SyncStatus {
 export function createSyncRunner(
   round: (shouldStop: () => boolean) => Promise<Outcome>,
   report: (status: SyncStatus) => void,
+  listsLate = false,
 ): SyncRunner {
   let conditions = { enabled: false, online: true };
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -46,7 +47,7 @@ export function createSyncRunner(
     running = false;
     if (requested) return request();
     report(status);
-    if (NEEDING_NO_RETRY.includes(status.state)) return;
+    if (NEEDING_THE_USER.includes(status.state) || (status.state === 'upToDate' && !listsLate)) return;
     timer = setTimeout(run, Math.min(FIRST_RETRY_MS * 2 ** retries++, LONGEST_RETRY_MS));
   }
 

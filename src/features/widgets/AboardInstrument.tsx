@@ -22,6 +22,11 @@ const DIAMETER = 140;
 const CRAMPED_DIAMETER = 112;
 const STACKS_FROM_TEXT_SCALE = 1.25;
 
+/** "In port · Day 3 of 8" wraps after its dot, and nowhere else. */
+function inWholeParts(text: string): string {
+  return text.replace(/(?<!·) /g, '\u00a0');
+}
+
 /** The medium widget's dial and words. Here the words are real text, which grows with the user's settings. */
 export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
   const styles = useStyles();
@@ -36,6 +41,8 @@ export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
   if (!face) return null;
 
   const { eyebrow, title, detail, readouts } = face.panel;
+  // The date is there to expose a stale picture, and this one is never stale.
+  const undated = { ...face, panel: { ...face.panel, date: '' } };
   const diameter = stacks ? DIAMETER * 1.2 : cramped ? CRAMPED_DIAMETER : DIAMETER;
   return (
     <View
@@ -45,12 +52,12 @@ export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
       style={[styles.whole, !stacks && styles.beside]}
     >
       {/* The dial is open at the bottom, so the last of its square is left off. */}
-      <Svg width={diameter} height={diameter * 0.92} style={styles.dial}>
-        <SceneMarks marks={dialMarks(face, { x: diameter / 2, y: diameter / 2 }, diameter)} />
+      <Svg width={diameter} height={diameter * 0.88} style={styles.dial}>
+        <SceneMarks marks={dialMarks(undated, { x: diameter / 2, y: diameter / 2 }, diameter)} />
       </Svg>
       <Column space="none" fill={!stacks}>
         <AppText kind="label" tone={accentOf(face)}>
-          {eyebrow}
+          {inWholeParts(eyebrow)}
         </AppText>
         <AppText kind={cramped || title.length > 14 ? 'heading' : 'title'} numberOfLines={3}>
           {title}

@@ -4,7 +4,9 @@ import { MARGIN, rule } from './headMarks';
 import { type Point, circle, line } from './paths';
 import { type Marks, type Shape, together } from './scene';
 
-const WIDEST_TIMES = 98;
+/** Times give way to a long name, but no further than this. */
+const NARROWEST_TIMES = 104;
+const NAME_SIZE = 15;
 
 /** The present stop is the largest, past ones are filled and coming ones hollow, so hue is never the only sign. */
 function dot({ mark, isPort }: Row, centre: Point, scale: number): Shape {
@@ -38,13 +40,18 @@ export function listMarks(face: Face, width: number, top: number, bottom: number
 
   const rows = face.rows.map((row, index): Marks => {
     const y = middle(index);
-    const timesWidth = Math.min(WIDEST_TIMES * scale, widthOf(row.times, small.size, small.weight));
     const nameLeft = x + 15 * scale;
+    const room = right - nameLeft - 8 * scale;
+    const besideName = Math.max(
+      NARROWEST_TIMES * scale,
+      room - widthOf(row.name, NAME_SIZE * scale, 'extraBold'),
+    );
+    const timesWidth = Math.min(besideName, widthOf(row.times, small.size, small.weight));
     const nameStyle: TextStyle = {
       left: nameLeft,
-      width: right - timesWidth - 8 * scale - nameLeft,
+      width: room - timesWidth,
       align: 'left',
-      size: 15 * scale,
+      size: NAME_SIZE * scale,
       ...(row.mark === 'now' ? { weight: 'extraBold', ink: 'now' } : { weight: 'semiBold', ink: 'text' }),
     };
     return {

@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+
 import { IN_NAPLES, westernMed } from '../__tests__/support/westernMed';
 import { button, expect, openApp, tab, test, text } from './support/app';
 
@@ -33,6 +35,8 @@ test('check 4: every size shows the port, "9 h in port" and the next stop', asyn
     await expect.poll(() => wordsOn(page, name)).toMatch(/^9 h in port .*Naples .*Palermo/);
   }
   await expect(widget(page, 'Round dial')).toHaveAccessibleName(/9 hours in port.*Naples.*Next: Palermo/);
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 });
 
 test('with nothing booked, an example shows what the widgets will do', async ({ page }) => {

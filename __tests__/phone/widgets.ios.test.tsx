@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
 
 import { FEED_KEY, showingFrom } from '../../src/lib/widgets/feed';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { appLogbook } from '../../src/services/logbook/appLogbook';
 import { refreshDevice } from '../../src/store/device';
 import { renderApp, storedRecords } from '../support/renderApp';
@@ -31,6 +33,17 @@ it('check 4: the App Group gets the feed that Settings shows', async () => {
   expect(mockStorage.setString.mock.calls).toEqual([[FEED_KEY, expect.any(String), 'group.test']]);
   expect(mockStorage.reloadWidget).toHaveBeenCalledTimes(1);
   expect(shown().panel).toMatchObject({ port: 'Naples', next: 'Palermo' });
+});
+
+it.each([
+  [IN_NAPLES, { name: 'Stop', params: { stopId: 'naples' } }],
+  ['2027-05-05T10:00+02:00', { name: 'Cruise', params: { cruiseId: 'med' } }],
+])('a tap at %s opens %j', async (now, route) => {
+  const listen = jest.spyOn(Linking, 'addEventListener').mockClear();
+  await renderApp({ now, logbook: westernMed() });
+  await waitFor(() => expect(shown()).toBeDefined());
+  await act(async () => listen.mock.calls.forEach(([, hear]) => hear({ url: shown().panel.link })));
+  expect(navigationRef.getCurrentRoute()).toMatchObject(route);
 });
 
 it('keeps a save and says so when the widgets cannot be refreshed', async () => {

@@ -5,6 +5,7 @@ import { minutesInPort, scheduleOf } from '../../src/lib/voyage/schedule';
 import { daysToGo, phaseOf, whereaboutsAt } from '../../src/lib/voyage/whereabouts';
 import { mediumText, spokenLabel } from '../../src/lib/widgets/face';
 import { faceAt, nextFrameStart, showingFrom } from '../../src/lib/widgets/feed';
+import { tourOf } from '../../src/lib/widgets/tour';
 import { buildFeed } from '../../src/services/widgets/buildFeed';
 import { voyageOf, westernMed } from './support/ports';
 
@@ -117,6 +118,17 @@ describe('a week in the Mediterranean', () => {
   test('a clock a little behind the one that built the feed reads the same', () => {
     const fresh = buildFeed([voyage], moment('2027-05-05T08:00:30Z'), createWording(plainLocales.en));
     expect(faceAt(fresh, moment('2027-05-05T08:00Z')).dial.spoken).toBe('10 days');
+  });
+
+  test('the preview’s slider hurries through the countdown and ends after the voyage', () => {
+    const tour = tourOf(feed, moment('2027-04-20T12:00Z')).map((now) =>
+      faceAt(feed, { now, phoneZone: 'Europe/Berlin' }),
+    );
+    expect(tour.slice(0, 6).map(({ dial }) => dial.value)).toEqual(['25', '20', '10', '3', '1', 'Today']);
+    expect(new Set(tour.map(({ panel }) => panel.port))).toEqual(
+      new Set([null, 'Barcelona', 'Naples', 'Palermo', 'Ibiza']),
+    );
+    expect(tour.filter(({ panel }) => panel.state === 'none')).toEqual([tour.at(-1)]);
   });
 
   test('the screens read the same calculation', () => {

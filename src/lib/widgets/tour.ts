@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Instant, Moment } from '../time/zones';
-import { type Feed, framesFrom } from './feed';
+import { type Feed, type Frame, framesFrom } from './feed';
 
 /** A countdown is shown at these days only, so that it does not crowd out the voyage. */
 const MILESTONES = new Set(['365', '100', '30', '20', '10', '3', '1']);
@@ -10,16 +10,17 @@ const LONGEST_STEP = 4 * millisecondsInHour;
 /** Instants worth previewing: now, each change until the next voyage is over, and the first frame after it. */
 export function tourOf(feed: Feed, moment: Moment): Instant[] {
   const tour: Instant[] = [];
-  let [lastPage, hasSailed] = [-1, false];
+  let last: Frame | undefined;
+  let hasSailed = false;
   for (const { start, frame } of framesFrom(feed, moment)) {
     const { state, date } = feed.pages[frame.page]!.panel;
     const isAshore = date === '';
     const hasMoved = isAshore
-      ? MILESTONES.has(feed.dials[frame.dial]!.value)
+      ? frame.dial !== last?.dial && MILESTONES.has(feed.dials[frame.dial]!.value)
       : start - tour.at(-1)! >= LONGEST_STEP;
-    if (frame.page !== lastPage || hasMoved) tour.push(start);
+    if (frame.page !== last?.page || hasMoved) tour.push(start);
     if (state === 'none' || (hasSailed && isAshore)) break;
-    lastPage = frame.page;
+    last = frame;
     hasSailed ||= !isAshore;
   }
   return tour;

@@ -26,8 +26,11 @@ function readoutBoxes(readouts: readonly Readout[], column: Box, scale: number):
       Math.max(widthOf(label.toUpperCase(), LABEL_SIZE, 'semiBold'), widthOf(value, VALUE_SIZE, 'extraBold'))
     );
   });
-  // On a crowded line the shorter one keeps its size, since the longer is a name that can wrap.
-  const shorter = Math.min(first, second, room * 0.44);
+  // On a crowded line a much shorter one keeps its size, since the other is a name that can wrap.
+  const shorter = Math.max(
+    Math.min(first, second, room * 0.44),
+    (room * Math.min(first, second)) / (first + second),
+  );
   const crowded = first < second ? shorter : room - shorter;
   const width = first + second > room ? crowded : Math.min(Math.max(first, room / 2), room - second);
   return [

@@ -12,7 +12,7 @@ const WEIGHTS = { regular: 400, semiBold: 600, extraBold: 800 };
 const WALLPAPER = '#33495f';
 const GAP = 14;
 
-export function textSvg(line: TextLine, palette: Palette): string {
+function textSvg(line: TextLine, palette: Palette): string {
   const { x, textAnchor } = anchorOf(line);
   const font = `font-family="Inter" font-size="${line.size}" font-weight="${WEIGHTS[line.weight]}"`;
   return `<text x="${x}" y="${line.baseline}" text-anchor="${textAnchor}" ${font} fill="${palette[line.ink]}">${escape(line.text)}</text>`;

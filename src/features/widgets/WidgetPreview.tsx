@@ -44,7 +44,7 @@ export function WidgetPreview({ feed: liveFeed }: { feed: Feed }): ReactElement 
 
   return (
     <>
-      <Scroller>
+      <Scroller tabIndex={0}>
         {isIdle && (
           <Notice message={t(showsExample ? 'widgets.screen.example' : 'widgets.hint.addCruise')}>
             <ActionButton

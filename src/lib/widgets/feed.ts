@@ -61,7 +61,7 @@ export function nextFrameStart(feed: Feed, moment: Moment): Instant | null {
   return framesFrom(feed, moment)[1]?.start ?? null;
 }
 
-export interface Showing {
+interface Showing {
   face: Face;
   until: Instant | null;
 }

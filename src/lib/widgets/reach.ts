@@ -13,7 +13,7 @@ const MOST_NIGHTS = 480;
 const LONGEST_REACH = 5 * 365 * millisecondsInDay;
 
 /** How far a feed goes. It is rebuilt whenever the app opens, so this is how long the app may stay closed. */
-export interface Reach {
+interface Reach {
   /** The earliest start first. */
   schedules: Schedule[];
   end: Instant;

@@ -12,10 +12,10 @@ import { voyagePanels } from './voyagePanels';
 import { voyageRows } from './voyageRows';
 
 export type Surround = Pick<Face, 'panel' | 'rows'>;
-export type CruiseStanding = Exclude<Standing, { kind: 'none' }>;
+type CruiseStanding = Exclude<Standing, { kind: 'none' }>;
 
 /** Standings that read the same get the very same objects, which the feed then stores once. */
-export interface FaceWriter {
+interface FaceWriter {
   dial(standing: Standing): Dial;
   surround(standing: CruiseStanding): Surround;
 }

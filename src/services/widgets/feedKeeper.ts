@@ -20,7 +20,7 @@ interface Parts {
   onFailure(error: unknown): void;
 }
 
-export interface FeedKeeper {
+interface FeedKeeper {
   /** Rebuilds the feed once things have gone quiet, so that a burst of saves costs one build. */
   refresh(): void;
   /** Out of sight there is no screen to spare, and timers stop, so the work is finished without pauses. */

@@ -11,7 +11,7 @@ import type { Phrases } from './phrases';
 
 const WEEK = 7;
 
-export interface VoyagePanels {
+interface VoyagePanels {
   countdown(): Panel;
   aboard(whereabouts: Whereabouts): Panel;
 }

@@ -41,7 +41,7 @@ function inTwoLines(text: string, weight: Weight): string[] {
   return best;
 }
 
-export interface Fitted {
+interface Fitted {
   lines: string[];
   size: number;
 }
@@ -65,14 +65,12 @@ export function leadingOf({ size }: Fitted): number {
 
 /** `baseline` is that of the first line. */
 export function setLines(fitted: Fitted, style: TextStyle, baseline: number): TextLine[] {
-  return fitted.lines
-    .filter(Boolean)
-    .map((text, index) => ({
-      ...style,
-      text,
-      size: fitted.size,
-      baseline: baseline + index * leadingOf(fitted),
-    }));
+  return fitted.lines.filter(Boolean).map((text, index) => ({
+    ...style,
+    text,
+    size: fitted.size,
+    baseline: baseline + index * leadingOf(fitted),
+  }));
 }
 
 export function setLine(text: string, style: TextStyle, baseline: number): TextLine[] {

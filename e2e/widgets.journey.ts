@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { IN_NAPLES, westernMed } from '../__tests__/support/westernMed';
 import { button, expect, openApp, tab, test, text } from './support/app';

@@ -20,6 +20,5 @@ export default function prebuild() {
   rmSync(PREBUILT, { recursive: true, force: true });
   for (const path of COPIED.filter(existsSync)) cpSync(path, join(PREBUILT, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(PREBUILT, 'node_modules'), 'junction');
-  process.env.APPLE_TEAM_ID ??= 'TEAMID0000';
   runExpo(['prebuild', '--no-install'], PREBUILT);
 }

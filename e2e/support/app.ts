@@ -29,7 +29,7 @@ export async function openApp(
 ) {
   if (textScale) {
     const session = await page.context().newCDPSession(page);
-    await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * textScale) } });
   }
   if (realTimers) {
     await page.addInitScript(

@@ -5,6 +5,7 @@ export function runExpo(args: string[], cwd = process.cwd()): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // The widget plugin warns without a team, which only a real iOS build needs.
+    env: { APPLE_TEAM_ID: 'TEAMID0000', ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }

@@ -6,6 +6,7 @@ import type { Tone } from '../theme/palettes';
 import { AppText } from './AppText';
 import { Panel } from './Panel';
 import { Row } from './layout';
+import { useWindowShape } from './useWindowShape';
 
 export interface Readout {
   label: string;
@@ -15,6 +16,8 @@ export interface Readout {
 
 /** Small labels over large numbers. They share a row, and wrap where their words need it. */
 export function Readouts({ items }: { items: readonly Readout[] }): ReactElement {
+  // Four that cannot share a row look better two by two than three and one.
+  const inPairs = useWindowShape().cramped && items.length === 4;
   return (
     <Row wrap style={styles.row}>
       {items.map(({ label, value, tone }) => (
@@ -24,7 +27,7 @@ export function Readouts({ items }: { items: readonly Readout[] }): ReactElement
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles.cell}
+          style={[styles.cell, inPairs && styles.half]}
         >
           <AppText kind="label" tone="muted" centred>
             {label}
@@ -40,6 +43,7 @@ export function Readouts({ items }: { items: readonly Readout[] }): ReactElement
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
+  half: { minWidth: '40%' },
   cell: {
     flexGrow: 1,
     minWidth: 64,

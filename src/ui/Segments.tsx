@@ -27,7 +27,12 @@ export function Segments<T extends string>({ options, value, onChange }: Props<T
             style={styles.target}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <AppText kind="captionStrong" tone={selected ? 'onPrimary' : 'muted'} centred maxScale={1.5}>
+              <AppText
+                kind="captionStrong"
+                tone={selected ? 'onPrimary' : 'muted'}
+                centred
+                maxScale={options.length > 3 ? 1.25 : 1.5}
+              >
                 {option.label}
               </AppText>
             </View>

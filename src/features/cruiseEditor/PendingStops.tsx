@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { Editor } from '../../hooks/useEditor';
 import { useRead } from '../../hooks/useRead';
+import { isDay } from '../../lib/records/fields';
 import type { Port } from '../../lib/records/types';
 import { daysBetween, shiftDay } from '../../lib/time/days';
-import { type CruiseForm, type PendingStop, isDay } from '../../lib/voyage/cruiseForm';
+import type { CruiseForm, PendingStop } from '../../lib/voyage/cruiseForm';
 import { useWording } from '../../store/device';
 import { portsRead } from '../../store/logbookReads';
 import { AppText } from '../../ui/AppText';

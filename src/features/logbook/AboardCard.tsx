@@ -64,7 +64,7 @@ export function AboardCard({ voyage, whereabouts: { call, date }, onOpen }: Prop
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.l },
-  top: { gap: gap.s },
+  card: { borderRadius: corner.l, gap: gap.l },
+  top: { gap: gap.m },
   title: { paddingLeft: gap.xs },
 });

@@ -42,3 +42,7 @@ export function degreesField(limit: number): z.ZodNumber {
 export function optional<T extends z.ZodType>(field: T): z.ZodDefault<z.ZodNullable<T>> {
   return field.nullable().default(null);
 }
+
+export function isDay(text: string): boolean {
+  return dayField.safeParse(text).success;
+}

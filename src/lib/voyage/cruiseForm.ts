@@ -1,6 +1,6 @@
 import { readTypedAmount } from '../money/typedAmount';
 import { type Checked, checkRecord } from '../records/check';
-import { dayField } from '../records/fields';
+import { isDay } from '../records/fields';
 import type { RecordFields, Stamp } from '../records/types';
 import { type Day, daysBetween, shiftDay } from '../time/days';
 import type { ProposedStop } from './proposal';
@@ -36,10 +36,6 @@ export function blankCruiseForm(id: string, createdAt: Stamp, budgetCurrency: st
   const texts = { name: '', ship: '', cruiseLine: '', cabin: '', budgetAmount: '', notes: '' };
   const dates = { startDate: '', endDate: '', nights: '', pendingFrom: '' };
   return { id, createdAt, budgetCurrency, ...texts, ...dates, isSample: false, rating: 0, pendingStops: [] };
-}
-
-export function isDay(text: string): boolean {
-  return dayField.safeParse(text).success;
 }
 
 function endAfter(startDate: Day, nights: string): Day | null {

@@ -10,7 +10,7 @@ export function contentsFrom(listOf: (type: RecordType) => AnyRecord[]): Content
   return Object.fromEntries(recordTypes.map((type) => [type, listOf(type)])) as Contents;
 }
 
-export interface Reference extends RecordLink {
+interface Reference extends RecordLink {
   parentId: string;
 }
 

@@ -4,7 +4,7 @@ import { type RecordType, recordTypes } from '../records/types';
 import { type AnyRecord, type Contents, contentsFrom, referencesOf, splitByCruise } from './contents';
 import type { PartCapacity } from './limits';
 
-export interface Item {
+interface Item {
   type: RecordType;
   record: AnyRecord;
 }
@@ -16,7 +16,7 @@ export interface Part {
   tryAdd(item: Item, fileBytes: number): boolean;
 }
 
-export interface Packing {
+interface Packing {
   /** Own ports first, then cruise after cruise. */
   items: Item[];
   newPart(): Part;

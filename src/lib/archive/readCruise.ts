@@ -1,5 +1,6 @@
 import { photoPath } from '../records/photoPaths';
 import type { Port, RecordFields } from '../records/types';
+import type { Day } from '../time/days';
 import { type Zone, isKnownZone } from '../time/zones';
 import { type AnyRecord, type Contents, contentsFrom, referencesOf } from './contents';
 import { type Place, type Written, fieldFault, listAt, shortened } from './fieldFaults';
@@ -19,14 +20,15 @@ type Stop = RecordFields<'stop'>;
 interface CruiseSoFar {
   cruise: RecordFields<'cruise'>;
   stops: Map<string, Stop>;
+  zoneByDay: Map<Day, Zone>;
   zoneOf(portId: unknown): Zone | undefined;
 }
 
 /** For an entry that names no zone and has no port: the port last reached, or else the first. */
-function shipZone({ stops, zoneOf }: CruiseSoFar, day: unknown): Zone {
-  const calls = [...stops.values()].filter(({ portId }) => zoneOf(portId));
-  const reached = calls.filter(({ dayDate }) => dayDate <= String(day)).pop() ?? calls[0];
-  return zoneOf(reached?.portId) ?? 'UTC';
+function shipZone({ zoneByDay }: CruiseSoFar, day: unknown): Zone {
+  const days = [...zoneByDay.keys()].sort();
+  const reached = days.filter((dayInPort) => dayInPort <= String(day)).pop() ?? days[0];
+  return zoneByDay.get(reached ?? '') ?? 'UTC';
 }
 
 /** The fields that a file may leave out or write more loosely than the logbook stores them. */
@@ -60,13 +62,14 @@ function derivedFields(type: ChildType, written: Written, index: number, soFar: 
   }
 }
 
-function checkStop(stop: Stop, place: Place, { cruise, zoneOf }: CruiseSoFar): void {
+function addStop(stop: Stop, place: Place, { cruise, stops, zoneByDay, zoneOf }: CruiseSoFar): void {
+  const zone = zoneOf(stop.portId);
   if (stop.dayDate < cruise.startDate || stop.dayDate > cruise.endDate) {
     throw fieldFault(place, 'dayDate', stop.dayDate, 'outsideCruise');
   }
-  if (stop.portId && !stop.label && !zoneOf(stop.portId)) {
-    throw fieldFault(place, 'portId', stop.portId, 'unknownPort');
-  }
+  if (stop.portId && !stop.label && !zone) throw fieldFault(place, 'portId', stop.portId, 'unknownPort');
+  stops.set(stop.id, stop);
+  if (zone) zoneByDay.set(stop.dayDate, zone);
 }
 
 function photoNameOf({ id, localUri }: Written): string {
@@ -92,6 +95,7 @@ export function readCruise(written: Written, at: Place, reading: Reading): Conte
   const soFar: CruiseSoFar = {
     cruise,
     stops: new Map(),
+    zoneByDay: new Map(),
     zoneOf: (portId) => (portId ? reading.portById(String(portId))?.timezone : undefined),
   };
   const kept = new Set([`cruise ${cruise.id}`]);
@@ -113,10 +117,7 @@ export function readCruise(written: Written, at: Place, reading: Reading): Conte
       for (const { parent, parentId, field } of referencesOf(type, record)) {
         if (!kept.has(`${parent} ${parentId}`)) throw fieldFault(childPlace, field, parentId, 'dangling');
       }
-      if ('kind' in record) {
-        checkStop(record, childPlace, soFar);
-        soFar.stops.set(record.id, record);
-      }
+      if ('kind' in record) addStop(record, childPlace, soFar);
       if (type === 'photo') reading.photoNames.set(record.id, photoNameOf(child));
       kept.add(`${type} ${record.id}`);
       (contents[type] as AnyRecord[]).push(record);

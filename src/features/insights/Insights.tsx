@@ -1,4 +1,4 @@
-import { type ReactElement, memo, useMemo } from 'react';
+import { type ReactElement, memo, useDeferredValue, useMemo } from 'react';
 
 import type { Money } from '../../lib/money/totals';
 import { historyOf } from '../../lib/summary/history';
@@ -25,6 +25,8 @@ export const Insights = memo(function Insights({ voyages, spending }: Props): Re
   const { t, number } = useWording();
   const tally = useTally(voyages);
   const history = useMemo(() => historyOf(tally), [tally]);
+  // The totals come first; fifty years of bars and the history follow a frame later.
+  const detailed = useDeferredValue(true, false);
   return (
     <Scroller>
       <Column>
@@ -43,15 +45,17 @@ export const Insights = memo(function Insights({ voyages, spending }: Props): Re
         />
       </Column>
       {history ? (
-        <>
-          <SectionTitle title={t('insights.byYear')} />
-          <YearBars years={tally.years} />
-          <Spending totals={spending} />
-          <CruisingHistory history={history} />
-          <AppText kind="caption" tone="muted">
-            {t('insights.counting')}
-          </AppText>
-        </>
+        detailed && (
+          <>
+            <SectionTitle title={t('insights.byYear')} />
+            <YearBars years={tally.years} />
+            <Spending totals={spending} />
+            <CruisingHistory history={history} />
+            <AppText kind="caption" tone="muted">
+              {t('insights.counting')}
+            </AppText>
+          </>
+        )
       ) : (
         <>
           <BlankSlate

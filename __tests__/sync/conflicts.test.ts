@@ -123,6 +123,22 @@ describe('deletions', () => {
     },
   );
 
+  it('clear a photo that no device holds any more, though its cruise came back', async () => {
+    const { phone, tablet, cloud, agreed, cruise, stop } = await twoDevices();
+    const photo = aPhoto(stop);
+    await tablet.write('10:00', { put: { entry: [anEntry(stop)] } });
+    await phone.write('08:30', { put: { photo: [photo] } });
+    await phone.sync();
+    tablet.parts.cloud = { ...cloud, get: async () => null };
+    await tablet.sync();
+    tablet.parts.cloud = cloud;
+    await phone.write('09:00', { remove: { cruise: [cruise.id] } });
+    expect((await agreed()).photo.map(({ bytes }) => bytes)).toEqual(
+      Array(2).fill(expect.stringContaining('pixels')),
+    );
+    expect(cloud.text()).not.toContain(photo.id);
+  });
+
   it('get back a photo that was cleared from the cloud just as its cruise came back', async () => {
     const { phone, tablet, cloud, agreed, cruise, stop } = await twoDevices();
     await phone.write('09:00', { remove: { cruise: [cruise.id] } });

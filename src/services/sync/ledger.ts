@@ -63,7 +63,9 @@ export async function setPhotosDue(db: Database, cruiseId: string, due: boolean)
   );
 }
 
+/** Notes deleted photos whose files this device removes from the cloud. */
 export async function noteClearedPhotos(db: Database, photoIds: readonly string[]): Promise<void> {
+  if (!photoIds.length) return;
   await db.runAsync('INSERT OR IGNORE INTO sync_photos_cleared SELECT value FROM json_each(?)', [
     JSON.stringify(photoIds),
   ]);

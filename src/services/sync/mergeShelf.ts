@@ -5,10 +5,17 @@ import { revised } from '../../lib/sync/entryTexts';
 import type { Shelf } from '../../lib/sync/fileNames';
 import { merge } from '../../lib/sync/merge';
 import { type Held, type KnownFile, type News, standingsAfter, tagged } from '../../lib/sync/shelfFiles';
-import { type Version, keyOf, livingOf } from '../../lib/sync/versions';
+import { type Version, type Versions, keyOf, livingOf } from '../../lib/sync/versions';
 import type { Database } from '../db/database';
 import type { Change } from '../logbook/change';
-import { forgetFiles, readKnownFiles, saveKnownFiles, setPhotosDue, takeClearedPhotos } from './ledger';
+import {
+  forgetFiles,
+  noteClearedPhotos,
+  readKnownFiles,
+  saveKnownFiles,
+  setPhotosDue,
+  takeClearedPhotos,
+} from './ledger';
 import { receivedChange } from './receivedChange';
 import { forgetVersions, readOwnPortsInUse, readShelf, saveStates } from './shelfStore';
 import type { SyncParts } from './transfers';
@@ -55,6 +62,16 @@ async function askingForPhotos(db: Database, held: readonly Held[]): Promise<Hel
   return held.map((each) => (wanted.has(keyOf(each.version)) ? { ...each, changeTag: null } : each));
 }
 
+/** A cruise that comes back regains only what some device still holds, so its other photo files must go. */
+async function forgetImplied(db: Database, tombstones: readonly Version[], state: Versions): Promise<void> {
+  await forgetVersions(db, 'tombstones', tombstones);
+  const photos = tombstones.filter((version) => version.type === 'photo' && !state.has(keyOf(version)));
+  await noteClearedPhotos(
+    db,
+    photos.map(({ id }) => id),
+  );
+}
+
 async function planMerge(
   parts: SyncParts,
   db: Database,
@@ -79,11 +96,15 @@ async function planMerge(
 
   await saveStates(db, shelf, changed);
   await forgetVersions(db, 'sync_state', [...versionsOf(implied), ...goneWithCruise]);
-  if (cruise?.stamp !== cruiseBefore?.stamp) await forgetVersions(db, 'tombstones', versionsOf(implied));
+  const lapsed = cruise?.stamp === cruiseBefore?.stamp ? [] : versionsOf(implied);
+  await forgetImplied(db, lapsed, state);
   await forgetFiles(db, news.vanished);
   await saveKnownFiles(db, shelf, files);
   const unsent = held.filter(({ changeTag }) => !changeTag);
-  if (shelf !== null && [...incoming, ...versionsOf(changed), ...versionsOf(unsent)].some(concernsPhotos)) {
+  if (
+    shelf !== null &&
+    [...incoming, ...lapsed, ...versionsOf([...changed, ...unsent])].some(concernsPhotos)
+  ) {
     await setPhotosDue(db, shelf, true);
   }
 

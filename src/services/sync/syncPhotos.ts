@@ -10,7 +10,7 @@ import { type Round, carryingOn, confirmStored, download, isFull } from './trans
 function deletedAmong(db: Database, cruiseId: string, photoIds: readonly string[]): Promise<string[]> {
   return selectValues<string>(
     db,
-    `SELECT value FROM json_each(?) WHERE EXISTS (
+    `SELECT value FROM json_each(?) WHERE value IN sync_photos_cleared OR EXISTS (
        SELECT 1 FROM tombstones JOIN sync_state USING (recordType, recordId)
        WHERE NOT pending AND (recordType = 'photo' AND recordId = value OR recordType = 'cruise' AND recordId = ?))`,
     [JSON.stringify(photoIds), cruiseId],
@@ -54,7 +54,7 @@ async function syncCruisePhotos(round: Round, cruiseId: string, recordsStored: b
   const deleted = recordsStored
     ? await logbook.read((db) => deletedAmong(db, cruiseId, [...listed.keys()]))
     : [];
-  if (deleted.length) await logbook.read((db) => noteClearedPhotos(db, deleted));
+  await logbook.read((db) => noteClearedPhotos(db, deleted));
   for (const file of deleted.flatMap((id) => listed.get(id)!)) await cloud.remove(file);
 
   let done = recordsStored;

@@ -128,5 +128,5 @@ const useStyles = themedStyles((palette) => ({
   seaDay: { marginHorizontal: gap.s, maxWidth: '50%' },
   suggestion: { borderTopWidth: 1, borderColor: palette.border },
   // Names stand under the typed text.
-  indented: { marginHorizontal: gap.m, paddingLeft: gap.l + gap.xs },
+  indented: { marginHorizontal: gap.m, paddingLeft: gap.xl },
 }));

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEditor } from '../../hooks/useEditor';
 import { NO_EDITS } from '../../lib/itinerary/edits';
@@ -18,12 +18,8 @@ import type { Desk, ItineraryForm, Run } from './desk';
 import { saveForm } from './saveForm';
 import { useOpenRow } from './useOpenRow';
 
-/** Lets the last day scroll up as far as any other while it is typed in. */
-const ROOM_BELOW = 0.75;
-
 export function ItineraryEditor({ voyage, known }: { voyage: Voyage; known: KnownPorts }): ReactElement {
   const { t, clock } = useWording();
-  const { height } = useWindowDimensions();
   const { id: cruiseId, startDate, endDate } = voyage.cruise;
   const latest = useRef<Desk>(null);
   const editor = useEditor<ItineraryForm>({
@@ -38,7 +34,7 @@ export function ItineraryEditor({ voyage, known }: { voyage: Voyage; known: Know
     [startDate, endDate, voyage.stops, clock],
   );
   const rows = useMemo(() => itineraryRows(itinerary, edits), [itinerary, edits]);
-  const { openKey, open, list, keyboardHolder } = useOpenRow(rows);
+  const { openKey, open, list, roomBelow, keyboardHolder } = useOpenRow(rows);
   useLayoutEffect(() => {
     latest.current = { cruiseId, itinerary, rows, known, change: editor.change, open };
   });
@@ -64,7 +60,7 @@ export function ItineraryEditor({ voyage, known }: { voyage: Voyage; known: Know
             {t(rows.some(({ kind }) => kind === 'empty') ? 'itinerary.hint' : 'itinerary.hintTimes')}
           </AppText>
         }
-        ListFooterComponent={<View style={{ height: openKey ? height * ROOM_BELOW : 0 }} />}
+        ListFooterComponent={<View style={{ height: roomBelow }} />}
         renderItem={({ item: row }) => (
           <DayRow
             row={row}

@@ -19,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-const DATE_WIDTH = 58;
+const DATE_WIDTH = 62;
 const LINE_HEIGHT = 54;
 
 /** A row's first line: its date, what happens on it, and a control. Where room is short, the date stands above. */
@@ -29,7 +29,7 @@ export function RowLine({ row, withMonth, press, trailing, children }: Props): R
   const width = DATE_WIDTH * useTextScale();
   const date = row.leadsDay && (
     <AppText kind="captionStrong" tone="muted">
-      {day(row.day, cramped ? 'weekdayDayMonth' : 'weekdayDay')}
+      {day(row.day, cramped ? 'weekdayDayMonth' : withMonth ? 'dayMonth' : 'weekdayDay')}
     </AppText>
   );
   const content = cramped ? (
@@ -40,12 +40,12 @@ export function RowLine({ row, withMonth, press, trailing, children }: Props): R
   ) : (
     <>
       <View style={{ width }}>
-        {date}
         {date && withMonth && (
           <AppText kind="label" tone="muted">
-            {day(row.day, 'monthYear').split(' ')[0]}
+            {day(row.day, 'weekday')}
           </AppText>
         )}
+        {date}
       </View>
       <View style={styles.content}>{children}</View>
     </>

@@ -25,7 +25,6 @@ function noteOn(
   if (outside) return [t('itinerary.faults.outsideCruise'), 'danger'];
   if (timeFault) return [timeFault, 'danger'];
   if (isUnmatched(stop)) return [t('itinerary.unmatched'), 'now'];
-  if (stop.missed) return [t('itinerary.missed'), 'muted'];
   return stop.kind === 'sea' && stop.label.trim() ? [t('itinerary.seaDay'), 'muted'] : [];
 }
 
@@ -42,7 +41,7 @@ export function StopLine({
   const { stop } = row;
   const name = stopName(namedStop(stop, known));
   const { value: times, faults = {} } = readStay(row.day, stop.stay);
-  const shownTimes = times && stopTimes({ dayDate: row.day, ...times });
+  const shownTimes = stop.missed ? t('itinerary.missed') : times && stopTimes({ dayDate: row.day, ...times });
   const [note, noteTone] = noteOn(row, open ? undefined : fieldFault(Object.values(faults)[0]), wording);
   const sails = stop.kind === 'port' && !stop.missed;
 

@@ -1,32 +1,37 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { clamp } from 'es-toolkit/math';
 import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ItineraryRow } from '../../lib/itinerary/rows';
 import { useWording } from '../../store/device';
 import { useTextScale } from '../../ui/platform/textScale';
+import { useKeyboardTop } from './useKeyboardTop';
 
 interface OpenRow {
   openKey?: string;
   open: (rowKey?: string) => void;
   list: RefObject<FlashListRef<ItineraryRow> | null>;
+  /** Lets the last day scroll up as far as its suggestions will need. */
+  roomBelow: number;
   /** Belongs beside the list. */
   keyboardHolder: ReactElement;
 }
 
-// What a keyboard leaves of the window, and what must fit in there, decide how many rows stay above.
-const SHARE_ABOVE_KEYBOARD = 0.58;
-const TOP_OF_LIST = 104;
-const OPEN_ROW_HEIGHT = 290;
-const ROW_HEIGHT = 64;
+const TITLE_BAR_HEIGHT = 56;
+/** With all its suggestions. */
+const OPEN_ROW_HEIGHT = 340;
 
-async function reveal(list: FlashListRef<ItineraryRow>, index: number, rowsAbove: number): Promise<void> {
-  const top = Math.max(0, index - rowsAbove);
+/** Scrolls no further than needed to bring the row's top within `slack` of the list's. */
+async function reveal(list: FlashListRef<ItineraryRow>, index: number, slack: number): Promise<void> {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  // Rows far off have to be measured first. This alone stops at the last row, short of the room below it.
-  if (top < startIndex - 1 || top > endIndex + 1) await list.scrollToIndex({ index: top });
-  const offset = top && list.getFirstItemOffset() + (list.getLayout(top)?.y ?? 0);
-  list.scrollToOffset({ offset, animated: true, skipFirstItemOffset: true });
+  // A row far off has to be measured first. This alone would not scroll into the room below the last row.
+  if (index < startIndex - 1 || index > endIndex + 1) await list.scrollToIndex({ index });
+  const rowTop = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+  const offset = clamp(list.getAbsoluteLastScrollOffset(), rowTop - slack, rowTop);
+  // At once: a row that is still gliding is hard to hit, and in a browser the next letter stops the glide.
+  list.scrollToOffset({ offset, animated: false, skipFirstItemOffset: true });
 }
 
 /** The one row that is open for typing, kept in view above the keyboard. An empty itinerary opens its first. */
@@ -37,14 +42,14 @@ export function useOpenRow(rows: readonly ItineraryRow[]): OpenRow {
   const list = useRef<FlashListRef<ItineraryRow>>(null);
   const holder = useRef<TextInput>(null);
   const { hour12 } = useWording().locale;
-  const room = (useWindowDimensions().height * SHARE_ABOVE_KEYBOARD - TOP_OF_LIST) / useTextScale();
-  const rowsAbove = Math.max(0, Math.floor((room - OPEN_ROW_HEIGHT) / ROW_HEIGHT));
+  const rowRoom = OPEN_ROW_HEIGHT * useTextScale();
+  const slack = Math.max(0, useKeyboardTop() - useSafeAreaInsets().top - TITLE_BAR_HEIGHT - rowRoom);
   const index = rows.findIndex(({ key }) => key === openKey);
   const row = rows[index];
 
   useEffect(() => {
-    if (list.current && index >= 0) void reveal(list.current, index, rowsAbove);
-  }, [index, openKey, rowsAbove]);
+    if (list.current && index >= 0) void reveal(list.current, index, slack);
+  }, [index, openKey, slack]);
 
   function open(rowKey?: string): void {
     if (!rowKey) Keyboard.dismiss();
@@ -65,7 +70,7 @@ export function useOpenRow(rows: readonly ItineraryRow[]): OpenRow {
       style={styles.holder}
     />
   );
-  return { openKey: row?.key, open, list, keyboardHolder };
+  return { openKey: row?.key, open, list, roomBelow: row ? rowRoom : 0, keyboardHolder };
 }
 
 const styles = StyleSheet.create({

@@ -83,6 +83,7 @@ export function StayFields({
             onBlur={() => setTyping(false)}
             onSubmitEditing={() => moveOn(field)}
             autoFocus={field === autoFocus}
+            selectTextOnFocus={stay[field] !== ''}
             enterKeyHint="next"
             {...KEEPS_KEYBOARD}
           />
@@ -92,7 +93,7 @@ export function StayFields({
       <Row>
         <Column fill>
           <AppText kind="caption" tone="muted">
-            {summary.filter(Boolean).join(' · ') || t('itinerary.stay.hint')}
+            {summary.filter(Boolean).join('\n') || t('itinerary.stay.hint')}
           </AppText>
         </Column>
         {children}

@@ -19,7 +19,7 @@ import { portById } from '../ports/namedStop';
 import { usePortSearch } from '../ports/usePortSearch';
 import { KEEPS_KEYBOARD } from '../stopEditor/keepsKeyboard';
 import { RowLine } from './RowLine';
-import { fillDay, fillFromPicker, fillWithOwnPort, skipDay, typeOn } from './actions';
+import { fillAndMoveOn, fillFromPicker, fillWithOwnPort, skipDay, typeOn } from './actions';
 import type { RowProps } from './desk';
 
 const SUGGESTIONS = 3;
@@ -50,8 +50,8 @@ export function DaySearch({
   const found = usePortSearch(meansSeaDay ? '' : name, known, near, SUGGESTIONS + 1);
   const home = name ? undefined : portById(row.returnId, known);
 
-  const pick = ({ id }: Port): void => run(fillDay, row, asCallAt(id));
-  const markSeaDay = (): void => run(fillDay, row, AS_SEA_DAY);
+  const pick = ({ id }: Port): void => run(fillAndMoveOn, row, asCallAt(id));
+  const markSeaDay = (): void => run(fillAndMoveOn, row, AS_SEA_DAY);
   const addOwn = (): void => run(fillWithOwnPort, row, name);
   function takeFirst(): void {
     const first = home ?? found[0];

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Panel } from '../../ui/Panel';
 import { portById } from '../ports/namedStop';
 import { RowLine } from './RowLine';
-import { addStop, openRow } from './actions';
+import { fillDay, openRow } from './actions';
 import type { RowProps } from './desk';
 
 /** A day without a stop, while it is not being typed in. */
@@ -33,7 +33,7 @@ export function EmptyDay({
         <RowLine
           row={row}
           withMonth={withMonth}
-          press={{ words: [question], onPress: () => run(addStop, row.day, asCallAt(home.id)) }}
+          press={{ words: [question], onPress: () => run(fillDay, row, asCallAt(home.id)) }}
           trailing={
             <IconButton
               icon="search"
@@ -63,7 +63,7 @@ export function EmptyDay({
             icon="waves"
             tone="muted"
             label={t('itinerary.seaDayOn', { day: date })}
-            onPress={() => run(addStop, row.day, AS_SEA_DAY)}
+            onPress={() => run(fillDay, row, AS_SEA_DAY)}
           />
         }
       >

@@ -30,7 +30,17 @@ export function typeOn({ change }: Desk, day: Day, text: string): void {
 
 export function addStop({ change, itinerary, cruiseId }: Desk, day: Day, patch: StopPatch): void {
   const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
-  change(({ edits, typed }) => ({ edits: withStop(itinerary, edits, stop), typed: omit(typed, [day]) }));
+  change(({ edits }) => ({ edits: withStop(itinerary, edits, stop) }));
+}
+
+/** Gives an empty day its stop. A second tap in the same instant finds the day taken. */
+export function fillDay({ change, itinerary, cruiseId }: Desk, { day }: EmptyRow, patch: StopPatch): void {
+  const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
+  change(({ edits, typed }) =>
+    edits.added.some(({ dayDate }) => dayDate === day)
+      ? {}
+      : { edits: withStop(itinerary, edits, stop), typed: omit(typed, [day]) },
+  );
   tick();
 }
 
@@ -38,20 +48,19 @@ export function skipDay({ open, rows }: Desk, { day }: EmptyRow): void {
   open(nextEmptyRow(rows, day)?.key);
 }
 
-/** Gives the day its stop, and moves on to the next empty one. */
-export function fillDay(desk: Desk, row: EmptyRow, patch: StopPatch): void {
+export function fillAndMoveOn(desk: Desk, row: EmptyRow, patch: StopPatch): void {
   skipDay(desk, row);
-  addStop(desk, row.day, patch);
+  fillDay(desk, row, patch);
 }
 
 export async function fillWithOwnPort(desk: Desk, row: EmptyRow, name: string): Promise<void> {
   const port = await addOwnPort(name, portById(row.nearId, desk.known));
-  if (port) fillDay(desk, row, asCallAt(port.id));
+  if (port) fillAndMoveOn(desk, row, asCallAt(port.id));
 }
 
 export async function fillFromPicker(desk: Desk, row: EmptyRow, query: string): Promise<void> {
   const port = await pickPort({ query, near: portById(row.nearId, desk.known) });
-  if (port) fillDay(desk, row, asCallAt(port.id));
+  if (port) fillAndMoveOn(desk, row, asCallAt(port.id));
 }
 
 export function patchStop({ change, itinerary }: Desk, id: string, patch: StopPatch): void {

@@ -29,11 +29,9 @@ export function startingForm(voyage: Voyage, stop?: PlacedStop, day?: string): S
 }
 
 export function editOf({ before, place, seaLabel, ...draft }: StopForm): StopEdit {
-  return {
-    before,
-    place,
-    after: draft.kind === 'sea' ? { ...draft, ...AS_SEA_DAY, label: seaLabel } : draft,
-  };
+  if (draft.kind === 'port') return { before, place, after: draft };
+  const seaDay = before.kind === 'sea' ? before : { ...before, ...AS_SEA_DAY };
+  return { before, place, after: { ...seaDay, dayDate: draft.dayDate, label: seaLabel } };
 }
 
 export function formFaults(stop: StopDraft, { startDate, endDate }: Cruise): FieldFaults {

@@ -1,5 +1,6 @@
 import type { Excursion, JournalEntry } from '../records/types';
-import { dayOf, shiftDay, shiftWallTime } from '../time/days';
+import { dayOf } from '../time/days';
+import { moveEntry, moveExcursion } from '../voyage/moveDates';
 import type { StopFields } from './stopDraft';
 
 interface Children {
@@ -11,16 +12,9 @@ interface Children {
 export function movedAlong(from: StopFields, days: number, { excursion, entry }: Children): Children {
   const lastDay = dayOf(from.departure ?? from.dayDate);
   return {
-    excursion: excursion.map((each) => ({
-      ...each,
-      startTime: each.startTime && shiftWallTime(each.startTime, days),
-    })),
+    excursion: excursion.map((each) => moveExcursion(each, days)),
     entry: entry
       .filter(({ dayDate }) => dayDate >= from.dayDate && dayDate <= lastDay)
-      .map((each) => ({
-        ...each,
-        dayDate: shiftDay(each.dayDate, days),
-        time: shiftWallTime(each.time, days),
-      })),
+      .map((each) => moveEntry(each, days)),
   };
 }

@@ -8,12 +8,11 @@ import {
   dayOf,
   daysBetween,
   shiftDay,
-  shiftWallTime,
   wallTime,
 } from '../time/days';
 import { readTypedClock } from '../time/typedClock';
 
-export type StayTimes = Pick<Stop, 'arrival' | 'departure' | 'allAboard'>;
+type StayTimes = Pick<Stop, 'arrival' | 'departure' | 'allAboard'>;
 export type StayField = keyof StayTimes;
 
 /** A call's times as their fields hold them. */
@@ -87,12 +86,4 @@ export function readStay(day: Day, stay: TypedStay): Checked<StayTimes> {
   if (times.arrival && allAboard < times.arrival)
     return { faults: { allAboard: 'itinerary.faults.allAboardEarly' } };
   return { value: { ...times, allAboard } };
-}
-
-export function shiftTimes({ arrival, departure, allAboard }: StayTimes, days: number): StayTimes {
-  return {
-    arrival: arrival && shiftWallTime(arrival, days),
-    departure: departure && shiftWallTime(departure, days),
-    allAboard: allAboard && shiftWallTime(allAboard, days),
-  };
 }

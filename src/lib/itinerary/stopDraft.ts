@@ -5,7 +5,8 @@ import { Fault } from '../fault';
 import type { FieldFaults } from '../records/check';
 import type { RecordFields } from '../records/types';
 import { type Day, type WallTime, daysBetween } from '../time/days';
-import { NO_STAY, NO_TIMES, type StayField, type TypedStay, readStay, shiftTimes, typedStayOf } from './stay';
+import { moveStop } from '../voyage/moveDates';
+import { NO_STAY, NO_TIMES, type StayField, type TypedStay, readStay, typedStayOf } from './stay';
 
 export type StopFields = RecordFields<'stop'>;
 
@@ -68,15 +69,13 @@ export function stayFaults({ dayDate, stay }: Pick<StopDraft, 'dayDate' | 'stay'
 
 /** Times that were not typed anew stay exactly as stored, and move with the stop's date. */
 export function patched(stop: StopFields, { stay, label, ...fields }: StopPatch): StopFields {
-  const dayDate = fields.dayDate ?? stop.dayDate;
-  const times = stay
-    ? readStay(dayDate, stay)
-    : { value: shiftTimes(stop, daysBetween(stop.dayDate, dayDate)) };
-  if (times.faults) throw new Fault(Object.values(times.faults)[0]!);
+  const moved = moveStop(stop, daysBetween(stop.dayDate, fields.dayDate ?? stop.dayDate));
+  const times = stay && readStay(moved.dayDate, stay);
+  if (times?.faults) throw new Fault(Object.values(times.faults)[0]!);
   return {
-    ...stop,
+    ...moved,
     ...fields,
-    ...times.value,
+    ...times?.value,
     label: label === undefined ? stop.label : label.trim() || null,
   };
 }

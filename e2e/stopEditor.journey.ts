@@ -1,0 +1,41 @@
+import { aCall, aCruise } from '../__tests__/support/records';
+import { westernMed } from '../__tests__/support/westernMed';
+import { button, expect, field, goTo, openApp, sheet, tab, test, text } from './support/app';
+
+test('opening and saving five times shifts no time, far from the port', async ({ page }) => {
+  const cruise = aCruise({ startDate: '2027-07-08', endDate: '2027-07-15' });
+  const stop = [aCall(cruise, '2027-07-10', 'USJNU', '13:00-22:00', { id: 'juneau' })];
+  await openApp(page, { logbook: { cruise: [cruise], stop }, at: '/stops/juneau' });
+  for (let round = 0; round < 6; round++) {
+    await button(page, 'Edit stop').click();
+    await expect(button(page, /^Date: Sat 10 Jul 2027/)).toBeVisible();
+    await expect(field(page, 'Arrival')).toHaveValue('13:00');
+    await expect(field(page, 'Departure')).toHaveValue('22:00');
+    await expect(text(page, '9 h in port')).toBeVisible();
+    await button(page, 'Save').click();
+  }
+});
+
+test('a stop moves to another date with its entry, and can then be deleted without it', async ({ page }) => {
+  await openApp(page, { logbook: westernMed(), at: '/edit/stop?cruiseId=med&stopId=naples' });
+  await button(page, /^Date/).click();
+  await sheet(page).getByRole('button', { name: 'Tue 18 May' }).click();
+  await expect(text(page, /move with it/)).toBeVisible();
+  await button(page, 'Place in the day: After Palermo').click();
+  await button(page, 'Before Palermo').click();
+  await field(page, 'Departure').fill('1');
+  await expect(page.getByRole('radio', { name: '+1' })).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+
+  await goTo(page, '/edit/itinerary?cruiseId=med');
+  await expect(button(page, /^Tue 18 May/)).toHaveText([/Naples08:00–01:00 \+1/, /Palermo/]);
+  await goTo(page, '/cruises/med');
+  await button(page, /^Naples/).click();
+  await button(page, 'Edit stop').click();
+  await button(page, 'Delete stop').click();
+  await sheet(page).getByRole('button', { name: 'keep the entry' }).click();
+  await tab(page, 'Journal').click();
+  await expect(text(page, 'Tue 18 May')).toBeVisible();
+  await expect(text(page, /Vesuvius/)).toBeVisible();
+});

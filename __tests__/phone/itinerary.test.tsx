@@ -6,8 +6,9 @@ import { aCruise, aPhoto } from '../support/records';
 import { renderApp, storedRecords } from '../support/renderApp';
 import { westernMed } from '../support/westernMed';
 
-const press = async (label: string | RegExp) => fireEvent.press(await screen.findByLabelText(label));
-const choose = async (words: string | RegExp) => fireEvent.press(await screen.findByText(words));
+// A handler that opens a sheet ends only with its answer, so it is not awaited.
+const press = async (label: string | RegExp) => void fireEvent.press(await screen.findByLabelText(label));
+const choose = async (words: string | RegExp) => void fireEvent.press(await screen.findByText(words));
 
 async function enter(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -16,7 +17,7 @@ async function enter(label: string, text: string) {
 
 async function savedStops() {
   await press('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
   return (await storedRecords()).stop.sort((a, b) => a.order - b.order);
 }
 
@@ -61,6 +62,22 @@ it('asks before saving where a removed stop has gained a photo meanwhile', async
   await press('Cancel');
   await screen.findByLabelText(/^Tue 18 May: Palermo/);
   expect(await savedStops()).toHaveLength(8);
+});
+
+it('asks about text that was typed on a day which an overnight has covered since', async () => {
+  const cruise = aCruise();
+  await renderApp({ logbook: { cruise: [cruise] }, at: ['Itinerary', { cruiseId: cruise.id }] });
+  await enter('Port on Sat 15 May', 'barce');
+  fireEvent.changeText(screen.getByLabelText('Port on Sun 16 May'), 'tarrag');
+  await press(/^Sat 15 May: Barcelona/);
+  fireEvent.changeText(screen.getByLabelText('Departure'), '8');
+  await press('+1');
+  await screen.findByLabelText('Sun 16 May: Still in Barcelona, dep 08:00');
+  await press('Save');
+  await choose('Pick the port now');
+  await choose('Tarragona');
+  await screen.findByLabelText('Sun 16 May: Tarragona');
+  expect(await savedStops()).toHaveLength(2);
 });
 
 it('adds a stop in the stop editor, with each fault at its field', async () => {

@@ -30,7 +30,7 @@ export function typeOn({ change }: Desk, day: Day, text: string): void {
 
 export function addStop({ change, itinerary, cruiseId }: Desk, day: Day, patch: StopPatch): void {
   const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
-  change(({ edits }) => ({ edits: withStop(itinerary, edits, stop) }));
+  change(({ edits, typed }) => ({ edits: withStop(itinerary, edits, stop), typed: omit(typed, [day]) }));
 }
 
 /** Gives an empty day its stop. A second tap in the same instant finds the day taken. */
@@ -79,8 +79,12 @@ export async function changePort(desk: Desk, { stop, nearId }: StopRow): Promise
   if (port) patchStop(desk, stop.id, asCallAt(port.id));
 }
 
-export async function addCall(desk: Desk, row: Exclude<ItineraryRow, EmptyRow>): Promise<void> {
-  const port = await pickPort({ near: portById(row.stop.portId ?? row.nearId, desk.known) });
+export async function addCall(
+  desk: Desk,
+  row: Exclude<ItineraryRow, EmptyRow>,
+  query?: string,
+): Promise<void> {
+  const port = await pickPort({ query, near: portById(row.stop.portId ?? row.nearId, desk.known) });
   if (port) addStop(desk, row.day, asCallAt(port.id));
 }
 

@@ -9,6 +9,7 @@ import { belongingsOf, saveItinerary } from '../../store/stopEdits';
 import { askToChoose } from '../../ui/sheets/questions';
 import { namedStop } from '../ports/namedStop';
 import { askToRemoveStop } from '../stopEditor/deleteStop';
+import { addCall } from './actions';
 import type { Desk, ItineraryForm } from './desk';
 
 const MOST_NAMES_LISTED = 5;
@@ -31,10 +32,12 @@ async function withUnpicked(
 ): Promise<ItineraryEdits | undefined> {
   const { t, day } = currentWording();
   const unpicked = desk.rows.flatMap((row) => {
-    const name = row.kind === 'empty' && typed[row.day]?.trim();
+    // Also where an overnight has covered the day since.
+    const name = row.leadsDay && typed[row.day]?.trim();
     return name ? { ...row, name } : [];
   });
-  if (!unpicked[0]) return edits;
+  const [first] = unpicked;
+  if (!first) return edits;
 
   const names = unpicked
     .slice(0, MOST_NAMES_LISTED)
@@ -56,7 +59,8 @@ async function withUnpicked(
     ],
   });
   if (answer === 'drop') return edits;
-  if (answer === 'pick') desk.open(unpicked[0].key);
+  if (answer === 'pick' && first.kind === 'empty') desk.open(first.key);
+  if (answer === 'pick' && first.kind !== 'empty') await addCall(desk, first, first.name);
   if (answer !== 'keep') return undefined;
   return unpicked.reduce(
     (sofar, row) =>

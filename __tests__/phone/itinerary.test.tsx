@@ -75,7 +75,7 @@ it('asks about text that was typed on a day which an overnight has covered since
   await screen.findByLabelText('Sun 16 May: Still in Barcelona, dep 08:00');
   await press('Save');
   await choose('Pick the port now');
-  await choose('Tarragona');
+  await enter('Port or country', 'tarragona');
   await screen.findByLabelText('Sun 16 May: Tarragona');
   expect(await savedStops()).toHaveLength(2);
 });

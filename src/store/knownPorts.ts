@@ -1,17 +1,13 @@
 import type { Port } from '../lib/records/types';
 import { appLogbook } from '../services/logbook/appLogbook';
-import { type KnownPorts, readKnownPorts, writeOwnPort } from '../services/logbook/knownPorts';
+import { readKnownPorts, writeOwnPort } from '../services/logbook/knownPorts';
 import { defineRead, readCache } from './readCache';
 
 export const knownPortsRead = defineRead(['port', 'stop'], readKnownPorts);
 
-export function currentKnownPorts(): Promise<KnownPorts> {
-  return readCache.fetchQuery(knownPortsRead());
-}
-
 /** Ends once the screens know the port, so that no stop shows without its name. */
 export async function saveOwnPort(port: Port): Promise<Port> {
   const stored = await writeOwnPort(appLogbook(), port);
-  await currentKnownPorts();
+  await readCache.fetchQuery(knownPortsRead());
   return stored;
 }

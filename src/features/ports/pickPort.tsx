@@ -9,7 +9,7 @@ import { showSheet } from '../../ui/sheets/sheetStack';
 import { PortSearch } from './PortSearch';
 import { addOwnPort, editOwnPort } from './ownPortSheet';
 
-export interface PortQuestion {
+interface PortQuestion {
   /** What the search starts with. */
   query?: string;
   /** The port before this one on the route. */

@@ -4,7 +4,6 @@ import type { TextInput } from 'react-native';
 import { STAY_FIELDS, type StayField, type TypedStay, readStay } from '../../lib/itinerary/stay';
 import type { Port } from '../../lib/records/types';
 import type { Day } from '../../lib/time/days';
-import type { PlacedStop } from '../../lib/voyage/voyage';
 import { minutesInPort } from '../../lib/voyage/schedule';
 import { useWording } from '../../store/device';
 import { AppText } from '../../ui/AppText';
@@ -59,7 +58,7 @@ export function StayFields({
     else inputs.current[from]?.blur();
   }
 
-  const minutes = times ? minutesInPort({ ...times, port } as PlacedStop) : null;
+  const minutes = times ? minutesInPort({ ...times, port }) : null;
   const summary = [
     times?.departure?.startsWith(day) === false &&
       t('itinerary.stay.sails', { day: wording.day(times.departure, 'weekdayDayMonth') }),

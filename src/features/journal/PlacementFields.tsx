@@ -88,5 +88,5 @@ export function PlacementFields({ voyage, placement, zoneAtSea, onChange }: Prop
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: '38%', gap: 2 },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: '44%', gap: 2 },
 });

@@ -16,12 +16,14 @@ import { createPagerMotion } from './pagerMotion';
 interface Props {
   photos: readonly Photo[];
   index: number;
+  /** Stands under the photo. */
+  caption: string;
   onSwipe: (swipe: Swipe) => void;
 }
 
 /** One photo at a time, with its neighbours ready beside it. Buttons do all that the gestures do. */
-export function PhotoPager({ photos, index, onSwipe }: Props): ReactElement {
-  const { t, day, clock } = useWording();
+export function PhotoPager({ photos, index, caption, onSwipe }: Props): ReactElement {
+  const { t } = useWording();
   const photo = photos[index]!;
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [zoomed, onZoomed] = useState(false);
@@ -66,11 +68,9 @@ export function PhotoPager({ photos, index, onSwipe }: Props): ReactElement {
       </View>
       <Row space="none" style={styles.bar}>
         <Column fill style={styles.date}>
-          {photo.takenAt !== null && (
-            <AppText kind="caption" tone="muted">
-              {`${day(photo.takenAt, 'weekdayDate')}, ${clock(photo.takenAt)}`}
-            </AppText>
-          )}
+          <AppText kind="caption" tone="muted">
+            {caption}
+          </AppText>
         </Column>
         <IconButton
           icon={zoomed ? 'zoom-out' : 'zoom-in'}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { useRead } from '../../hooks/useRead';
 import type { Swipe } from '../../lib/photos/zoom';
 import type { Photo } from '../../lib/records/types';
+import { recordRead } from '../../store/commonReads';
 import { useWording } from '../../store/device';
 import { deletePhoto, reorderPhoto } from '../../store/photos';
 import { IconButton } from '../../ui/IconButton';
@@ -20,7 +22,7 @@ export function PhotoViewer({
   photos: readonly Photo[];
   opensAt: string;
 }): ReactElement {
-  const { t } = useWording();
+  const { t, day, clock } = useWording();
   const navigation = useNavigation();
   // The id follows a photo that is moved. The position picks the successor of one that is deleted.
   const [seen, setSeen] = useState({ id: opensAt, index: 0 });
@@ -28,6 +30,11 @@ export function PhotoViewer({
   const index = found < 0 ? Math.min(seen.index, photos.length - 1) : found;
   const photo = photos[index]!;
   if (photo.id !== seen.id || index !== seen.index) setSeen({ id: photo.id, index });
+  const owner = useRead(recordRead(photo.ownerType === 'stop' ? 'stop' : 'entry', photo.ownerId));
+  const date = photo.takenAt ?? owner?.dayDate;
+  const caption = [date && day(date, 'weekdayDate'), photo.takenAt && clock(photo.takenAt)]
+    .filter(Boolean)
+    .join(', ');
 
   function turn(swipe: Swipe): void {
     if (swipe === 'close') return navigation.goBack();
@@ -62,7 +69,7 @@ export function PhotoViewer({
         </>
       }
     >
-      <PhotoPager photos={photos} index={index} onSwipe={turn} />
+      <PhotoPager photos={photos} index={index} caption={caption} onSwipe={turn} />
     </Page>
   );
 }

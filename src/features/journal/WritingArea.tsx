@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Pressable, StyleSheet, type TextInput } from 'react-native';
 
 import { useWording } from '../../store/device';
 import { gap } from '../../theme/metrics';
 import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
 import { BareInput } from '../../ui/fields/BareInput';
+import { proseInputStyle } from '../../ui/platform/proseInput';
 
 interface Props {
   text: string;
@@ -19,9 +20,18 @@ interface Props {
 export function WritingArea({ text, onChange, autoFocus, fault, status }: Props): ReactElement {
   const { t, fieldFault } = useWording();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
   return (
     <Panel flush highlight={focused ? 'primary' : undefined} style={styles.panel}>
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => input.current?.focus()}
+        style={StyleSheet.absoluteFill}
+      />
       <BareInput
+        ref={input}
         multiline
         // It grows with its text, so that the page, which knows of the keyboard, keeps the caret in view.
         scrollEnabled={false}
@@ -32,7 +42,7 @@ export function WritingArea({ text, onChange, autoFocus, fault, status }: Props)
         autoFocus={autoFocus}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        style={[styles.input, proseInputStyle]}
       />
       <AppText
         kind="caption"
@@ -48,7 +58,14 @@ export function WritingArea({ text, onChange, autoFocus, fault, status }: Props)
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1 },
-  input: { flexGrow: 1, minHeight: 160, paddingHorizontal: gap.l, paddingTop: gap.l, paddingBottom: gap.xs },
+  panel: { flexGrow: 1, justifyContent: 'space-between' },
+  // Positioned, so that a browser draws it above the frame's own target.
+  input: {
+    position: 'relative',
+    minHeight: 140,
+    paddingHorizontal: gap.l,
+    paddingTop: gap.l,
+    paddingBottom: gap.xs,
+  },
   status: { alignSelf: 'flex-end', paddingHorizontal: gap.m, paddingBottom: gap.s },
 });

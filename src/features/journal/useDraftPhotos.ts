@@ -50,6 +50,7 @@ export function useDraftPhotos(
   const [picking, setPicking] = useState(false);
   const [leftOut, setLeftOut] = useState<LeftOut>({});
   const [copies] = useState(() => new Map<WaitingPhoto, Promise<unknown>>());
+  const [brought] = useState(() => form.photos.filter(isWaiting));
   const next = form.photos.find(isWaiting);
 
   useEffect(() => {
@@ -67,7 +68,7 @@ export function useDraftPhotos(
     copies.set(next, copying);
   }, [change, copies, next, onLeftOut]);
 
-  useEffect(() => () => void Promise.all(copies.values()).then(() => tidyUp([...copies.keys()])), [copies]);
+  useEffect(() => () => void Promise.all(copies.values()).then(() => tidyUp(brought)), [brought, copies]);
 
   async function add(source: PhotoSource): Promise<void> {
     const room = roomForPhotos(form.photos);
@@ -83,6 +84,7 @@ export function useDraftPhotos(
         onLeftOut();
       }
       const waiting = picked.map(awaitingCopy);
+      brought.push(...waiting);
       change(({ photos }) => ({ photos: withPicked(photos, waiting) }));
     });
     if (!answered) onLeftOut();

@@ -4,6 +4,7 @@ import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { App } from '../../App';
+import { appLogbook } from '../../src/services/logbook/appLogbook';
 import { useDrafts } from '../../src/store/drafts';
 import { renderApp, storedRecords } from '../support/renderApp';
 import { IN_NAPLES, westernMed } from '../support/westernMed';
@@ -145,6 +146,39 @@ it('adds a stop’s other photos where one can’t be read', async () => {
   expect(await screen.findByText("2 photos added. 1 file couldn't be read as a picture.")).toBeOnTheScreen();
   expect((await storedRecords()).photo).toMatchObject([{ ownerId: 'naples' }, { ownerId: 'naples' }]);
   expect(mockFiles.size).toBe(4);
+});
+
+it('saves no empty entry, and keeps the draft where the write fails', async () => {
+  await open(EDITOR);
+  await press('Save');
+  await screen.findByText(/^Write something/);
+
+  await write('Vesuvius');
+  jest.spyOn(appLogbook(), 'write').mockRejectedValueOnce(new Error('database or disk is full'));
+  await press('Save');
+  await screen.findByText(/enough storage, so nothing was saved/);
+  expect([...useDrafts.getState().drafts.values()]).toMatchObject([{ value: { text: 'Vesuvius' } }]);
+  expect((await save()).entry).toMatchObject([{ text: 'Vesuvius' }]);
+});
+
+it('goes on copying a draft’s photos after a kill', async () => {
+  mockPhone.decoding = new Promise(() => undefined);
+  launchImageLibraryAsync.mockResolvedValue(picked('a', 'b'));
+  await open(EDITOR);
+  await press('Library');
+  await screen.findByText('2 of 10');
+  mockPhone.decoding = Promise.resolve();
+  await killAndStart();
+  await press('Continue');
+  expect((await save()).photo.filter(({ localUri }) => mockFiles.has(localUri))).toHaveLength(2);
+});
+
+it('opens a stop’s photo in the viewer, with a placeholder for a missing file', async () => {
+  await renderApp({ now: IN_NAPLES, logbook: westernMed(), at: NAPLES });
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Open photo' }))[0]);
+  await press('Next photo');
+  expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Photo missing')).toBeOnTheScreen();
 });
 
 describe('killed with the camera open', () => {

@@ -8,11 +8,13 @@ import { ActionButton } from '../../ui/ActionButton';
 import { ClockField } from '../../ui/fields/ClockField';
 import { DayField } from '../../ui/fields/DayField';
 import { Row } from '../../ui/layout';
+import { useTextScale } from '../../ui/platform/textScale';
 import { showSheet } from '../../ui/sheets/sheetStack';
 
 function TimeForm({ time, onDone }: { time: WallTime; onDone: (time: WallTime) => void }): ReactElement {
   const wording = useWording();
   const { t } = wording;
+  const scale = useTextScale();
   const [day, setDay] = useState(dayOf(time));
   const [typed, setTyped] = useState(wording.clock(time));
   const [tried, setTried] = useState(false);
@@ -29,14 +31,14 @@ function TimeForm({ time, onDone }: { time: WallTime; onDone: (time: WallTime) =
       <Row wrap>
         <DayField
           label={t('journal.date')}
-          basis={170}
+          basis={170 * scale}
           value={day}
           onChange={setDay}
           fault={tried ? dayFault : undefined}
         />
         <ClockField
           label={t('journal.time')}
-          basis={110}
+          basis={110 * scale}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={finish}

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { App } from '../../App';
 import { appLogbook } from '../../src/services/logbook/appLogbook';
 import { useDrafts } from '../../src/store/drafts';
+import { useToast } from '../../src/ui/toasts';
 import { renderApp, storedRecords } from '../support/renderApp';
 import { IN_NAPLES, westernMed } from '../support/westernMed';
 
@@ -85,6 +86,7 @@ async function killAndStart() {
 }
 
 beforeEach(async () => {
+  useToast.setState({ toast: null });
   mockFiles.clear();
   Object.assign(mockPhone, { decoding: Promise.resolve(), bitmaps: 0, full: false });
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });

@@ -40,8 +40,9 @@ export interface PagerMotion {
   toggleZoom(at?: Point): void;
 }
 
+/** Driven from script, as the fingers are, since pages mount and unmount while it runs. */
 function settle(value: Animated.Value, toValue: number): void {
-  Animated.timing(value, { toValue, duration: SETTLE_MS, useNativeDriver: true }).start();
+  Animated.timing(value, { toValue, duration: SETTLE_MS, useNativeDriver: false }).start();
 }
 
 /** Swipe, pinch and double tap. Only iOS's scroll view can zoom, so the pager follows the fingers itself. */

@@ -68,7 +68,7 @@ const picked = (...names: string[]) => ({
 });
 const open = (at: [string, object]) =>
   renderApp({ now: IN_NAPLES, logbook: { ...westernMed(), entry: [], photo: [] }, at });
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string) => void fireEvent.press(await screen.findByRole('button', { name }));
 const write = async (text: string) => fireEvent.changeText(await screen.findByLabelText('Your entry'), text);
 
 async function save() {

@@ -5,7 +5,8 @@ import { Linking } from 'react-native';
 
 import { App } from '../../App';
 import { appLogbook } from '../../src/services/logbook/appLogbook';
-import { useDrafts } from '../../src/store/drafts';
+import { startInterruptedPick } from '../../src/shell/background/interruptedPick';
+import { restoreDrafts, useDrafts } from '../../src/store/drafts';
 import { useToast } from '../../src/ui/toasts';
 import { renderApp, storedRecords } from '../support/renderApp';
 import { IN_NAPLES, westernMed } from '../support/westernMed';
@@ -79,10 +80,11 @@ async function save() {
 
 /** Only what was stored outlives this. */
 async function killAndStart() {
-  screen.unmount();
+  await act(async () => screen.unmount());
   useDrafts.setState({ drafts: new Map() });
   render(<App />);
-  await act(async () => undefined);
+  await act(restoreDrafts);
+  startInterruptedPick();
 }
 
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import type { MessageKey } from '../../i18n/translate';
 import type { IconName } from '../../ui/Icon';
 
-export interface Mood {
+interface Mood {
   level: number;
   icon: IconName;
   name: MessageKey;

@@ -31,7 +31,7 @@ interface Stage {
   onZoomed: (zoomed: boolean) => void;
 }
 
-export interface PagerMotion {
+interface PagerMotion {
   /** The page in the middle of the frame. It has a fraction during a swipe. */
   page: Animated.Value;
   zoom: Record<keyof Zoom, Animated.Value>;

@@ -18,8 +18,12 @@ async function resumePick(): Promise<void> {
   const { route, form } = target;
   const value = { ...form, photos: withPicked(form.photos, picked.map(awaitingCopy)) };
   await keepDraft({ route, title: 'journal.entry', value, photoFiles: photoFilesOf(value) });
-  // Otherwise the Logbook offers the draft.
-  if (navigationRef.isReady()) navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
+  const reopen = (): void => navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
+  if (navigationRef.isReady()) return reopen();
+  const stopWaiting = navigationRef.addListener('ready', () => {
+    stopWaiting();
+    reopen();
+  });
 }
 
 /** Takes the photos to where they were picked for, if Android killed the app behind its camera or picker. */

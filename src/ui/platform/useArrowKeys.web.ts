@@ -10,7 +10,6 @@ const KEYS = new Map([
   ['Escape', 'close'],
 ] as const);
 
-
 export const useArrowKeys: typeof phone.useArrowKeys = (onKey) => {
   const inFront = useIsFocused();
   const covered = useSheetStack(({ sheets }) => sheets.length > 0);

@@ -50,7 +50,8 @@ test('an expense is corrected, refunded, moved to another currency and deleted',
 
   await button(page, /Spritz/).click();
   await button(page, 'Currency: EUR').click();
-  await text(page, 'USD').click();
+  await field(page, 'Search').fill('united states');
+  await button(page, /^USD US Dollar/).click();
   await button(page, 'Save').click();
   await expect(text(page, 'Other currencies, not converted')).toBeVisible();
   await expect(text(page, '1,000 EUR left')).toBeVisible();

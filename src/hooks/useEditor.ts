@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
@@ -49,9 +50,11 @@ export function useEditor<T extends object>(options: EditorOptions<T>): Editor<T
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const [{ route, key, pristine, restored }] = useState(() => {
-    const ownKey = draftKey({ name, params });
+    // Whichever field an editor opens at, it is the same draft.
+    const own = { name, params: params && omit(params as { focus?: string }, ['focus']) };
+    const ownKey = draftKey(own);
     const kept = useDrafts.getState().drafts.get(ownKey)?.value as T | undefined;
-    return { route: { name, params }, key: ownKey, pristine: options.initial(), restored: kept };
+    return { route: own, key: ownKey, pristine: options.initial(), restored: kept };
   });
   const [{ value, faults }, setForm] = useState({
     value: { ...pristine, ...restored },

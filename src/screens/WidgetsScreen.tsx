@@ -14,7 +14,7 @@ export function WidgetsScreen(): ReactElement {
   return (
     <Page title={t('widgets.screen.title')}>
       {feed && <WidgetPreview feed={feed} />}
-      {!feed && !failure && <ActivityIndicator aria-label={t('common.loading')} />}
+      {!feed && !failure && <ActivityIndicator accessible accessibilityLabel={t('common.loading')} />}
       {failure ? (
         <PageFoot>
           <Notice tone="danger" message={t('widgets.screen.failed')} />

@@ -17,7 +17,7 @@ export function JobProgress({ title, progress: { photosDone, photos }, onCancel 
   const { t, number } = useWording();
   return (
     <Panel>
-      <AppText kind="strong" aria-live="polite">
+      <AppText kind="strong" accessibilityLiveRegion="polite">
         {title}
       </AppText>
       <Meter label={title} share={photos && photosDone / photos} />

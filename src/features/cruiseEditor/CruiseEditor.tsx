@@ -10,7 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { Scroller } from '../../ui/scrolling';
 import { confirmAndDeleteCruise } from '../cruises/deleteCruise';
 import { EditorPage } from '../drafts/EditorPage';
-import { CruiseFields } from './CruiseFields';
+import { CruiseFields, type OpeningField } from './CruiseFields';
 import { PendingStops } from './PendingStops';
 import { type StrayStop, saveCruise } from './saveCruise';
 import { formOfCruise, formOfRepeat, newCruiseForm } from './startingForms';
@@ -24,7 +24,7 @@ function startingForm(task: CruiseTask): CruiseForm {
   return task.kind === 'sailAgain' ? formOfRepeat(task.voyage) : newCruiseForm();
 }
 
-export function CruiseEditor({ task }: { task: CruiseTask }): ReactElement {
+export function CruiseEditor({ task, focus }: { task: CruiseTask; focus?: OpeningField }): ReactElement {
   const { t, day, stopName } = useWording();
   const navigation = useNavigation();
   const [strays, setStrays] = useState<readonly StrayStop[]>([]);
@@ -66,7 +66,7 @@ export function CruiseEditor({ task }: { task: CruiseTask }): ReactElement {
   return (
     <EditorPage editor={editor}>
       <Scroller>
-        <CruiseFields editor={editor}>
+        <CruiseFields editor={editor} focus={focus}>
           {strays.length > 0 && (editor.faults.startDate ?? editor.faults.endDate) && (
             <Notice tone="danger" message={[t('cruises.strays'), ...strayLines].join('\n')} />
           )}

@@ -14,17 +14,26 @@ import { Column, Row } from '../../ui/layout';
 import { useTextScale } from '../../ui/platform/textScale';
 import { StarPicker } from '../cruises/Stars';
 import { MoneyField } from '../money/MoneyField';
+import { KEEPS_KEYBOARD } from '../stopEditor/keepsKeyboard';
 import { Suggestions } from './Suggestions';
 
 type TextName = 'name' | 'ship' | 'cruiseLine' | 'cabin' | 'budgetAmount' | 'notes';
 
+/** The fields far down the page that a button elsewhere leads straight to. */
+export type OpeningField = 'budgetAmount' | 'notes';
+
 interface Props {
   editor: Editor<CruiseForm>;
+  focus?: OpeningField;
   /** What stands below the dates. */
   children: ReactNode;
 }
 
-export function CruiseFields({ editor: { value, change, faults, draft }, children }: Props): ReactElement {
+export function CruiseFields({
+  editor: { value, change, faults, draft },
+  focus,
+  children,
+}: Props): ReactElement {
   const { t } = useWording();
   const ships = useRead(shipChoicesRead()) ?? [];
   const shipInput = useRef<TextInput>(null);
@@ -35,14 +44,10 @@ export function CruiseFields({ editor: { value, change, faults, draft }, childre
     label: t(`cruises.fields.${name}`),
     value: value[name],
     fault: faults[name],
+    autoFocus: name === focus,
     onChangeText: (typed) => change({ [name]: typed }),
   });
-  const leadsOn = {
-    autoCapitalize: 'words',
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    blurOnSubmit: false,
-  } as const;
+  const leadsOn = { ...KEEPS_KEYBOARD, autoCapitalize: 'words', enterKeyHint: 'next' } as const;
   const pickShip = (ship: string): void =>
     change({ ship, cruiseLine: ships.find((known) => known.ship === ship)?.cruiseLine || value.cruiseLine });
 

@@ -90,6 +90,11 @@ export function PendingStops({ editor: { value, change }, isRepeat }: Props): Re
                     value: () => replace(stop, [{ ...stop, doubtful: undefined }]),
                   },
                   { icon: 'search', label: t('stops.choosePort'), value: () => repick(stop, index) },
+                  isUnmatched && {
+                    icon: 'waves',
+                    label: t('itinerary.menu.toSea'),
+                    value: () => replace(stop, [{ ...stop, kind: 'sea', arrival: null, departure: null }]),
+                  },
                   {
                     icon: 'delete-outline',
                     label: t('cruises.proposed.leaveOut'),

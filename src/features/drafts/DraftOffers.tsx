@@ -1,4 +1,5 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { isString } from 'es-toolkit/predicate';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,16 @@ import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/layout';
 import { attempt } from '../../ui/toasts';
 
+/** The fields that say, in one editor or another, what a draft is about. */
+const TELLING_FIELDS = ['name', 'title', 'text', 'note'];
+const GLIMPSE_LENGTH = 48;
+
+function glimpseOf(value: unknown): string {
+  const texts = TELLING_FIELDS.map((field) => (value as Record<string, unknown>)[field]);
+  const letters = [...(texts.find(isString) ?? '').trim().replace(/\s+/g, ' ')];
+  return letters.slice(0, GLIMPSE_LENGTH).join('') + (letters.length > GLIMPSE_LENGTH ? '…' : '');
+}
+
 /** Offers back what an editor held when the app was killed. */
 export function DraftOffers(): ReactElement {
   const { t } = useWording();
@@ -22,9 +33,13 @@ export function DraftOffers(): ReactElement {
 
   return (
     <>
-      {[...(drafts ?? [])].map(([key, { title, route }]) => (
+      {[...(drafts ?? [])].map(([key, { title, route, value }]) => (
         <Panel key={key} flush highlight="now" style={styles.offer}>
-          <ListRow icon="edit-note" title={t('drafts.unsaved')} detail={t(title)} />
+          <ListRow
+            icon="edit-note"
+            title={t('drafts.unsaved')}
+            detail={[t(title), glimpseOf(value)].filter(Boolean).join(' · ')}
+          />
           <Row wrap style={styles.actions}>
             <ActionButton
               grow

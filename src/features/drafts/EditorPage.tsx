@@ -1,12 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Editor } from '../../hooks/useEditor';
 import { useWording } from '../../store/device';
 import { gap } from '../../theme/metrics';
 import { ActionButton } from '../../ui/ActionButton';
+import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
+import { useTextScale } from '../../ui/platform/textScale';
+
+/** Below this, in points of unscaled text, the title leaves no room for a word beside it. */
+const WORDED_SAVE_FROM = 270;
 
 interface Props {
   editor: Pick<Editor<object>, 'title' | 'faults' | 'draft' | 'submit'>;
@@ -18,11 +23,24 @@ export function EditorPage({ editor, children }: Props): ReactElement {
   const { t } = useWording();
   const hasFaults = Object.keys(editor.faults).length > 0;
   const warning = hasFaults ? t('drafts.checkFields') : editor.draft === 'failed' && t('drafts.failed');
+  const hasRoom = useWindowDimensions().width / useTextScale() >= WORDED_SAVE_FROM;
+  const save = { label: t('common.save'), onPress: editor.submit };
+  useEffect(() => {
+    // iOS has no live regions.
+    if (warning) AccessibilityInfo.announceForAccessibility(warning);
+  }, [warning]);
+
   return (
     <Page
       title={t(editor.title)}
       leading="close"
-      actions={<ActionButton look="text" label={t('common.save')} onPress={editor.submit} />}
+      actions={
+        hasRoom ? (
+          <ActionButton look="text" {...save} />
+        ) : (
+          <IconButton icon="check" tone="primary" {...save} />
+        )
+      }
     >
       {warning && (
         <View style={styles.warning}>

@@ -36,7 +36,9 @@ export function BudgetPanel({
           <ActionButton
             look="text"
             label={t('expenses.setBudget')}
-            onPress={() => navigation.navigate('CruiseEditor', { cruiseId: cruise.id })}
+            onPress={() =>
+              navigation.navigate('CruiseEditor', { cruiseId: cruise.id, focus: 'budgetAmount' })
+            }
           />
         )}
       </Row>

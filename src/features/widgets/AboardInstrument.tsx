@@ -40,7 +40,10 @@ export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
   }, [voyage, phoneZone, now, wording]);
   if (!face) return null;
 
-  const { eyebrow, title, detail, readouts } = face.panel;
+  const { state, eyebrow, readouts } = face.panel;
+  // The card's own heading names the cruise and its ship.
+  const title = state === 'countdown' ? '' : face.panel.title;
+  const detail = face.panel.detail === voyage.cruise.ship ? '' : face.panel.detail;
   // The date is there to expose a stale picture, and this one is never stale.
   const undated = { ...face, panel: { ...face.panel, date: '' } };
   const diameter = stacks ? DIAMETER * 1.2 : cramped ? CRAMPED_DIAMETER : DIAMETER;
@@ -59,9 +62,11 @@ export function AboardInstrument({ voyage }: { voyage: Voyage }): ReactNode {
         <AppText kind="label" tone={accentOf(face)}>
           {inWholeParts(eyebrow)}
         </AppText>
-        <AppText kind={cramped || title.length > 14 ? 'heading' : 'title'} numberOfLines={3}>
-          {title}
-        </AppText>
+        {title ? (
+          <AppText kind={cramped || title.length > 14 ? 'heading' : 'title'} numberOfLines={3}>
+            {title}
+          </AppText>
+        ) : null}
         {detail ? (
           <AppText kind="caption" tone="muted" numberOfLines={2}>
             {detail}

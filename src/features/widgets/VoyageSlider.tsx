@@ -24,7 +24,7 @@ export function VoyageSlider({ step, last, when, onChange }: Props): ReactElemen
   const palette = usePalette();
   return (
     <Column space="none">
-      <AppText kind="captionStrong" centred aria-live="polite" maxScale={1.5}>
+      <AppText kind="captionStrong" centred accessibilityLiveRegion="polite" maxScale={1.5}>
         {when}
       </AppText>
       <Row>
@@ -35,7 +35,8 @@ export function VoyageSlider({ step, last, when, onChange }: Props): ReactElemen
           onPress={() => onChange(step - 1)}
         />
         <Slider
-          aria-label={t('widgets.screen.slider')}
+          accessibilityLabel={t('widgets.screen.slider')}
+          accessibilityValue={{ text: when }}
           aria-valuemin={0}
           aria-valuemax={last}
           aria-valuenow={step}

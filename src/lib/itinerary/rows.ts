@@ -1,6 +1,7 @@
 import { groupBy, union } from 'es-toolkit/array';
 
 import { type Day, type WallTime, eachDay, wallTime } from '../time/days';
+import { isCall } from '../voyage/voyage';
 import { type Itinerary, type ItineraryEdits, editedStops } from './edits';
 import { readStay } from './stay';
 import type { StopDraft } from './stopDraft';
@@ -44,10 +45,6 @@ export type ItineraryRow = StopRow | OvernightRow | EmptyRow;
 
 /** A ship that sails in the small hours has the day before it, so that day still needs a stop. */
 const DAYBREAK = '06:00';
-
-function isCall({ kind, missed }: StopDraft): boolean {
-  return kind === 'port' && !missed;
-}
 
 function departureOf({ dayDate, stay }: StopDraft): WallTime | null {
   return stay.daysLater ? (readStay(dayDate, stay).value?.departure ?? null) : null;

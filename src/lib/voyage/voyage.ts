@@ -48,7 +48,7 @@ export function assembleVoyage(
 }
 
 /** A port that the ship calls at: no sea day, and not missed. */
-export function isCall(stop: Stop): boolean {
+export function isCall(stop: Pick<Stop, 'kind' | 'missed'>): boolean {
   return stop.kind === 'port' && !stop.missed;
 }
 

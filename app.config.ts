@@ -6,6 +6,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { withCloudSync } from './plugins/withCloudSync';
 import { withCruiseFiles } from './plugins/withCruiseFiles';
+import { withFewPermissions } from './plugins/withFewPermissions';
+import { withLatestIntent } from './plugins/withLatestIntent';
 import { withMaps } from './plugins/withMaps';
 import { withWidgets } from './plugins/withWidgets';
 import permissionTexts from './src/i18n/native/en.json';
@@ -26,6 +28,15 @@ const app: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The libraries bring their own reasons. These are for iCloud's account token and the widgets' feed.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: appId,
@@ -36,12 +47,11 @@ const app: ExpoConfig = {
       monochromeImage: './assets/icon/foreground.png',
       backgroundColor: palettes.dark.background,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { favicon: './assets/icon/favicon.png', output: 'single' },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/icon/foreground.png', imageWidth: 240, backgroundColor: palettes.dark.background },
@@ -50,6 +60,7 @@ const app: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission: permissionTexts.ios.NSCameraUsageDescription,
+        // The picker never asks for it, but the App Store wants the text wherever the Photos framework is linked.
         photosPermission: permissionTexts.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
@@ -64,7 +75,11 @@ const app: ExpoConfig = {
   ],
 };
 
-export default [withWidgets, withMaps, withCruiseFiles, withCloudSync].reduce(
-  (config, extend) => extend(config),
-  app,
-);
+export default [
+  withWidgets,
+  withMaps,
+  withCruiseFiles,
+  withCloudSync,
+  withLatestIntent,
+  withFewPermissions,
+].reduce((config, extend) => extend(config), app);

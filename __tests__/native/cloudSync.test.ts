@@ -1,15 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { entitlements } from './prebuilt';
+import { autolinking, entitlements, syntaxFaults } from './prebuilt';
 
 const SWIFT = 'modules/icloud-files/ios';
-
-const jsonFrom = (...args: string[]) =>
-  JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8' }));
-const autolinking = (command: string, platform: string) =>
-  jsonFrom(require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json');
 
 it("entitles the app to its iCloud Drive container, and keeps the widgets' group", () => {
   const containers = [expect.stringMatching(/^iCloud\.\w+\.[\w.-]+$/)];
@@ -33,9 +27,7 @@ it("links the iCloud module on iOS, and Google's sign-in on Android alone", () =
 it('has Swift that parses', () => {
   const files = readdirSync(SWIFT).flatMap((name) => (name.endsWith('.swift') ? join(SWIFT, name) : []));
   expect(files.length).toBeGreaterThan(1);
-  expect(jsonFrom('--liftoff-only', '__tests__/widgets/support/syntaxFaults.mjs', 'swift', ...files)).toEqual(
-    [],
-  );
+  expect(syntaxFaults('swift', files)).toEqual([]);
 });
 
 it('defines in Swift each function that TypeScript calls', () => {

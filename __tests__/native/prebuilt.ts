@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -9,6 +10,13 @@ export const PREBUILT = join(__dirname, '../../build/prebuilt');
 
 export const prebuiltText = (path: string) => readFileSync(join(PREBUILT, path), 'utf8');
 export const prebuiltPlist = (path: string) => plist.parse(prebuiltText(path));
+
+const jsonFrom = (...args: string[]) =>
+  JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8' }));
+export const autolinking = (command: 'resolve' | 'react-native-config', platform: string) =>
+  jsonFrom(require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json');
+export const syntaxFaults = (language: 'swift' | 'kotlin', files: string[]) =>
+  jsonFrom('--liftoff-only', '__tests__/widgets/support/syntaxFaults.mjs', language, ...files);
 
 export const infoPlist = () => prebuiltPlist('ios/CruiseJournal/Info.plist');
 export const entitlements = () => prebuiltPlist('ios/CruiseJournal/CruiseJournal.entitlements');

@@ -1,10 +1,16 @@
-import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ANDROID_WIDGETS } from '../../src/lib/widgets/androidNames';
 import { fontFamilies } from '../../src/theme/metrics';
-import { PREBUILT, androidManifest, entitlements, prebuiltPlist, prebuiltText } from './prebuilt';
+import {
+  PREBUILT,
+  androidManifest,
+  autolinking,
+  entitlements,
+  prebuiltPlist,
+  prebuiltText,
+} from './prebuilt';
 
 const APP_GROUPS = 'com.apple.security.application-groups';
 const MAIN = 'android/app/src/main';
@@ -52,10 +58,7 @@ describe('Android', () => {
   });
 
   it('links the alarm, whose receiver hears of a reboot and of a new zone', () => {
-    const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'android', '--json'];
-    expect(execFileSync(process.execPath, args, { encoding: 'utf8' })).toContain(
-      'widgetalarm.WidgetAlarmModule',
-    );
+    expect(JSON.stringify(autolinking('resolve', 'android'))).toContain('widgetalarm.WidgetAlarmModule');
     const manifest = prebuiltText('modules/widget-alarm/android/src/main/AndroidManifest.xml');
     for (const name of [
       'permission.RECEIVE_BOOT_COMPLETED',

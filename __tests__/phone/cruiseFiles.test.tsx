@@ -104,6 +104,15 @@ onAndroid('takes a share from a provider that states no size', async () => {
   expect(clearSharedPayloads).toHaveBeenCalled();
 });
 
+onAndroid('takes a share whose link came before the restored app was listening', async () => {
+  await renderApp();
+  screen.unmount();
+  offered(cruiseFile);
+  jest.mocked(getSharedPayloads).mockReturnValueOnce([{ value: ADDRESS, shareType: 'file' }]);
+  render(<App />);
+  expect(await screen.findByText('Western Med')).toBeOnTheScreen();
+});
+
 it('hands a finished cruise file to the share sheet, and reports the photos that it lacks', async () => {
   const logbook = westernMed();
   logbook.cruise[0].name = 'Mittelmeer';

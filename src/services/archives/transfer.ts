@@ -5,13 +5,11 @@ import { Linking, Platform } from 'react-native';
 import type { FileTransfer } from './fileTransfer';
 import { createIn, remove, takeIn, transitFolder } from './phoneFiles';
 
-const SHARE_LINK = /^[\w.+-]+:\/\/expo-sharing/;
-
-/** "Open with" brings the file's address. Android's share sheet brings a link, and keeps the file aside. */
-function fileAddressIn(url: string): string | undefined {
-  if (Platform.OS === 'ios') return url.startsWith('file:') ? url : undefined;
-  if (!SHARE_LINK.test(url)) return url.startsWith('content:') ? url : undefined;
-  const [payload] = getSharedPayloads();
+/** "Open with" brings the file's address. Android's share sheet keeps it aside, and its link can get lost. */
+function arrivedAddress(url: string | null): string | undefined {
+  if (Platform.OS === 'ios') return url?.startsWith('file:') ? url : undefined;
+  if (url?.startsWith('content:')) return url;
+  const payload = getSharedPayloads()[0];
   clearSharedPayloads();
   return payload?.value.startsWith('content:') ? payload.value : undefined;
 }
@@ -33,7 +31,7 @@ export const transfer: FileTransfer = {
   start(onArrival) {
     remove(transitFolder());
     const receive = (url: string | null): void => {
-      const address = url && fileAddressIn(url);
+      const address = arrivedAddress(url);
       if (address) onArrival(() => takeIn(address));
     };
     void Linking.getInitialURL().then(receive);

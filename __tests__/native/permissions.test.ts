@@ -1,0 +1,114 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+import { androidManifest, autolinking, entitlements, infoPlist, prebuiltText } from './prebuilt';
+
+const shortName = (entry) => entry.$['android:name'].replace('android.permission.', '');
+
+/** The manifests of all that is linked into a release build from source. */
+function libraryManifests() {
+  const folders = [
+    ...autolinking('resolve', 'android').modules.flatMap(({ projects }) => projects),
+    ...Object.values<any>(autolinking('react-native-config', 'android').dependencies).map(
+      ({ platforms }) => platforms.android,
+    ),
+    { sourceDir: 'node_modules/react-native/ReactAndroid' },
+  ].map(({ sourceDir }) => sourceDir);
+  const paths = folders
+    .flatMap((folder) =>
+      ['main/AndroidManifest.xml', 'main/AndroidManifestNew.xml', 'release/AndroidManifest.xml'].map((path) =>
+        join(folder, 'src', path),
+      ),
+    )
+    .filter(existsSync);
+  return Promise.all(
+    paths.map(async (path) => (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest),
+  );
+}
+
+describe('Android', () => {
+  const removedBy = (manifest) =>
+    manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove').map(shortName);
+
+  it("asks only for what a feature needs, once the libraries' manifests are merged in", async () => {
+    const app = await androidManifest();
+    const asked = [app, ...(await libraryManifests())]
+      .flatMap((manifest) => [
+        ...(manifest['uses-permission'] ?? []),
+        ...(manifest['uses-permission-sdk-23'] ?? []),
+      ])
+      .map(shortName)
+      .filter((name) => !removedBy(app).includes(name));
+    expect(new Set(asked)).toEqual(
+      new Set([
+        // Extract, the map and sync
+        'INTERNET',
+        'ACCESS_NETWORK_STATE',
+        // Add to calendar
+        'READ_CALENDAR',
+        'WRITE_CALENDAR',
+        // Take a photo
+        'CAMERA',
+        'WRITE_EXTERNAL_STORAGE',
+        // Widgets
+        'RECEIVE_BOOT_COMPLETED',
+      ]),
+    );
+  });
+
+  it('asks for storage up to Android 9 only, where the camera needs it', async () => {
+    const storage = (await androidManifest())['uses-permission'].filter(
+      (entry) => shortName(entry) === 'WRITE_EXTERNAL_STORAGE',
+    );
+    expect(storage).toMatchObject([
+      { $: { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' } },
+    ]);
+  });
+
+  it('removes the foreground service that WorkManager brings from Maven', async () => {
+    expect(removedBy(await androidManifest())).toContain('FOREGROUND_SERVICE');
+  });
+
+  it('installs without a camera', async () => {
+    expect((await androidManifest())['uses-feature']).toContainEqual({
+      $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+    });
+  });
+});
+
+describe('iOS', () => {
+  const USAGES = [
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ];
+  const DEVELOPMENT_ONLY = 'NSLocalNetworkUsageDescription';
+
+  it('describes the calendar, the camera and photos, and nothing else in a release build', () => {
+    const described = Object.keys(infoPlist()).filter((key) => key.endsWith('UsageDescription'));
+    expect(new Set(described)).toEqual(new Set([...USAGES, DEVELOPMENT_ONLY]));
+    // The development client's build phase takes its key out again, as long as the text is its own.
+    expect(infoPlist()[DEVELOPMENT_ONLY]).toContain('Expo Dev Launcher');
+    expect(prebuiltText('ios/CruiseJournal.xcodeproj/project.pbxproj')).toContain(
+      `Delete :${DEVELOPMENT_ONLY}`,
+    );
+  });
+
+  it.each(['en', 'de'])('has each description in the language %s', (language) => {
+    const strings = prebuiltText(`ios/CruiseJournal/Supporting/${language}.lproj/InfoPlist.strings`);
+    expect(strings.match(/NS\w+/g).sort()).toEqual(USAGES);
+  });
+
+  it('has no background mode, and is entitled to iCloud Drive and the App Group alone', () => {
+    expect(infoPlist().UIBackgroundModes).toBeUndefined();
+    expect(Object.keys(entitlements()).sort()).toEqual([
+      'com.apple.developer.icloud-container-identifiers',
+      'com.apple.developer.icloud-services',
+      'com.apple.developer.ubiquity-container-identifiers',
+      'com.apple.security.application-groups',
+    ]);
+  });
+});

@@ -21,7 +21,8 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
     <KeyboardAvoidingView
       behavior="padding"
       style={StyleSheet.absoluteFill}
-      aria-modal
+      // A View ignores `aria-modal`.
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
     >
       {children}

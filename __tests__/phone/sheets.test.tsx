@@ -1,0 +1,27 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { askToConfirm } from '../../src/ui/sheets/questions';
+import { renderApp } from '../support/renderApp';
+
+async function openQuestion() {
+  await renderApp();
+  let answer: Promise<boolean>;
+  act(() => void (answer = askToConfirm({ title: 'Sure?', action: 'Yes' })));
+  return { answer };
+}
+
+it('keeps screen readers inside a sheet, by the props that native views know', async () => {
+  await openQuestion();
+  expect(screen.getByRole('button', { name: 'Yes' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Atlas' })).toBeNull();
+  expect(screen.UNSAFE_queryAllByProps({ accessibilityViewIsModal: true })).not.toEqual([]);
+});
+
+it('closes the sheet, and not the page, on the back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const { answer } = await openQuestion();
+  const [, onBack] = listen.mock.lastCall;
+  act(() => void expect(onBack({} as never)).toBe(true));
+  expect(await answer).toBe(false);
+});

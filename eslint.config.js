@@ -19,9 +19,23 @@ const layers = [
 const missingInHermes = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { property: 'toBase64' },
+  { property: 'toHex' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator', property: 'from' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
-  ...['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+  ...[
+    'PluralRules',
+    'DisplayNames',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'Locale',
+    'DurationFormat',
+  ].map((property) => ({
     object: 'Intl',
     property,
   })),

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { withMaps } from '../../plugins/withMaps';
 import { androidManifest, autolinking, entitlements, infoPlist, prebuiltText } from './prebuilt';
 
 const shortName = (entry) => entry.$['android:name'].replace('android.permission.', '');
@@ -95,6 +96,13 @@ describe('iOS', () => {
     expect(prebuiltText('ios/CruiseJournal.xcodeproj/project.pbxproj')).toContain(
       `Delete :${DEVELOPMENT_ONLY}`,
     );
+  });
+
+  it("describes the location only where Google's map is linked, as the App Store demands", () => {
+    const env = jest.replaceProperty(process, 'env', { ...process.env, GOOGLE_MAPS_IOS_KEY: 'key' });
+    const { ios } = withMaps({ name: 'App', slug: 'app' });
+    env.restore();
+    expect(Object.keys(ios.infoPlist)).toEqual(['NSLocationWhenInUseUsageDescription']);
   });
 
   it.each(['en', 'de'])('has each description in the language %s', (language) => {

@@ -20,5 +20,7 @@ export default function prebuild() {
   rmSync(PREBUILT, { recursive: true, force: true });
   for (const path of COPIED.filter(existsSync)) cpSync(path, join(PREBUILT, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(PREBUILT, 'node_modules'), 'junction');
+  // The tests expect a build without a map key, whatever the shell holds.
+  delete process.env.GOOGLE_MAPS_IOS_KEY;
   runExpo(['prebuild', '--no-install'], PREBUILT);
 }

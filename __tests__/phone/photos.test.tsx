@@ -5,7 +5,6 @@ import { Linking } from 'react-native';
 
 import { App } from '../../App';
 import { appLogbook } from '../../src/services/logbook/appLogbook';
-import { startInterruptedPick } from '../../src/shell/background/interruptedPick';
 import { restoreDrafts, useDrafts } from '../../src/store/drafts';
 import { useToast } from '../../src/ui/toasts';
 import { renderApp, storedRecords } from '../support/renderApp';
@@ -84,7 +83,6 @@ async function killAndStart() {
   useDrafts.setState({ drafts: new Map() });
   render(<App />);
   await act(restoreDrafts);
-  startInterruptedPick();
 }
 
 beforeEach(async () => {

@@ -1,7 +1,15 @@
 // Stand-ins for the native modules that every screen needs. A test mocks those of its own feature.
 
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => jest.requireActual('./sqlite').openSqlite(),
+  async openDatabaseAsync() {
+    const db = jest.requireActual('./sqlite').openSqlite();
+    const prepareAsync = async (sql: string) => ({
+      executeAsync: (params: unknown[]) =>
+        db.getAllAsync(sql, params).then((rows) => ({ getAllAsync: async () => rows })),
+      finalizeAsync: async () => undefined,
+    });
+    return { execAsync: db.execAsync, prepareAsync };
+  },
 }));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = jest.requireActual('node:crypto');

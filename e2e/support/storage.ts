@@ -32,18 +32,18 @@ export async function replaceDatabase(page: Page, bytes: Buffer) {
     // expo-sqlite keeps a pool of files, each with the database's name in a header of this size.
     const HEADER = 4096;
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const contents = { 'logbook.db': (Uint8Array as any).fromBase64(base64), 'logbook.db-wal': '' };
     for await (const handle of (pool as any).values()) {
       const header = await (await handle.getFile()).slice(0, HEADER).arrayBuffer();
-      if (!new TextDecoder().decode(header).includes('logbook.db\0')) continue;
-      for (;;) {
-        // The app's worker lets go of the file a moment after its page.
-        const file = await handle.createWritable().catch(() => new Promise((wake) => setTimeout(wake, 50)));
-        if (!file) continue;
-        await file.write(new Blob([header, (Uint8Array as any).fromBase64(base64)]));
-        return file.close();
-      }
+      const content = contents[/([^/]*?)\0/.exec(new TextDecoder().decode(header))?.[1] ?? ''];
+      if (content === undefined) continue;
+      let file;
+      // The app's worker lets go of the file a moment after its page.
+      while (!file)
+        file = await handle.createWritable().catch(() => new Promise((wake) => setTimeout(wake, 50)));
+      await file.write(new Blob([header, content]));
+      await file.close();
     }
-    throw new Error('The app has made no database');
   }, bytes.toString('base64'));
 }
 

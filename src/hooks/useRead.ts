@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -9,9 +9,12 @@ import { type Read, readCache } from '../store/readCache';
  * With `keepPrevious`, a read with new arguments shows the last result meanwhile.
  */
 export function useRead<T>(read: Read<T>, { keepPrevious = false } = {}): T | undefined {
-  const subscribed = useIsFocused();
+  const navigation = useNavigation();
+  // Asked when a write comes, not on each change of screen, which would redraw every list behind it.
+  const enabled = ({ state }: { state: { data?: T } }): boolean =>
+    state.data === undefined || navigation.isFocused();
   const placeholderData = keepPrevious ? keepPreviousData : undefined;
-  return useQuery({ ...read, subscribed, placeholderData, throwOnError: true }, readCache).data;
+  return useQuery({ ...read, enabled, placeholderData, throwOnError: true }, readCache).data;
 }
 
 /** For an editor's starting values: never an outdated copy, and never changed under the user's hands. */

@@ -8,6 +8,7 @@ import {
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 
 import { addressOf, pathOf } from '../services/links/address';
+import { catchUpReads } from '../store/readCache';
 import { usePalette, useScheme } from '../theme/usePalette';
 import { navigationRef } from './navigationRef';
 import { AppStack } from './routes';
@@ -34,6 +35,7 @@ export function AppNavigation(): ReactElement {
       ref={navigationRef as ComponentProps<typeof Navigation>['ref']}
       theme={theme}
       linking={linking}
+      onStateChange={catchUpReads}
       documentTitle={{ enabled: false }}
     />
   );

@@ -23,11 +23,14 @@ import { ShareCruiseScreen } from '../screens/ShareCruiseScreen';
 import { StopScreen } from '../screens/StopScreen';
 import { StopEditorScreen } from '../screens/StopEditorScreen';
 import { WidgetsScreen } from '../screens/WidgetsScreen';
+import { screenLayout, stackKeepsLayout, tabsKeepLayout } from '../ui/platform/coveredScreens';
 import { SheetLayer } from '../ui/sheets/SheetLayer';
 import { useWindowShape } from '../ui/useWindowShape';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
+  ...tabsKeepLayout,
+  screenLayout,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Logbook: { screen: LogbookScreen, linking: '' },
@@ -46,7 +49,8 @@ const editor = { animation: 'slide_from_bottom', animationDuration: 250, gesture
 /** Each screen declares its own parameters. They are strings, so that every screen has a link. */
 export const AppStack = createNativeStackNavigator({
   layout: ({ children }) => <SheetLayer>{children}</SheetLayer>,
-  screenOptions: { headerShown: false },
+  screenLayout,
+  screenOptions: { headerShown: false, ...stackKeepsLayout },
   screens: {
     Tabs,
     Cruise: { screen: CruiseScreen, linking: 'cruises/:cruiseId' },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { CruisePage } from '../features/cruises/CruisePage';
@@ -9,6 +9,7 @@ import { ShelfList } from '../features/logbook/ShelfList';
 import { useShelf } from '../features/logbook/useShelf';
 import { SamplesOffer } from '../features/samples/SamplesOffer';
 import { useWording } from '../store/device';
+import { readCruiseAhead } from '../store/logbookReads';
 import { themedStyles } from '../theme/usePalette';
 import { BlankSlate } from '../ui/BlankSlate';
 import { IconButton } from '../ui/IconButton';
@@ -24,13 +25,19 @@ export function LogbookScreen(): ReactElement {
   const shelf = useShelf();
   const [tappedId, setTappedId] = useState<string>();
   const open = useCallback(
-    (cruiseId: string) => (wide ? setTappedId(cruiseId) : navigation.navigate('Cruise', { cruiseId })),
+    (cruiseId: string) => {
+      readCruiseAhead(cruiseId);
+      if (wide) setTappedId(cruiseId);
+      else navigation.navigate('Cruise', { cruiseId });
+    },
     [wide, navigation],
   );
-  const listed = wide
-    ? shelf?.items?.filter(({ kind }) => kind === 'aboard' || kind === 'cruise')
-    : undefined;
-  const besideId = (listed?.find(({ key }) => key === tappedId) ?? listed?.[0])?.key;
+  const listed = shelf?.items?.filter(({ kind }) => kind === 'aboard' || kind === 'cruise');
+  const firstId = listed?.[0]?.key;
+  const besideId = wide ? (listed?.find(({ key }) => key === tappedId)?.key ?? firstId) : undefined;
+  useEffect(() => {
+    if (firstId) readCruiseAhead(firstId);
+  }, [firstId]);
 
   const actions = shelf?.hasCruises && (
     <>

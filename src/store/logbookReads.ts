@@ -3,8 +3,8 @@ import { readCruisesEndedBefore, readShelfState, readShipChoices } from '../serv
 import { findEntries, readSearchIndex } from '../services/logbook/search';
 import { readEarlierVisits, readStopContents, readStopGlances } from '../services/logbook/stopContents';
 import { readPorts, readVoyagesFrom } from '../services/logbook/voyages';
-import { VOYAGE_TYPES } from './commonReads';
-import { defineRead } from './readCache';
+import { VOYAGE_TYPES, voyageRead } from './commonReads';
+import { defineRead, readAhead } from './readCache';
 
 const CONTENT_TYPES: readonly RecordType[] = ['stop', 'excursion', 'entry', 'photo'];
 
@@ -28,3 +28,9 @@ export const foundEntriesRead = defineRead(['entry'], async (db, words: string[]
   words,
   entries: await findEntries(db, words, limit),
 }));
+
+/** Starts on what a cruise's page opens with, ahead of the page itself. */
+export function readCruiseAhead(cruiseId: string): void {
+  readAhead(voyageRead(cruiseId));
+  readAhead(stopGlancesRead(cruiseId));
+}

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
 
 import type { RecordType } from '../lib/records/types';
 import type { Database } from '../services/db/database';
@@ -18,6 +18,9 @@ export const readCache = new QueryClient({
   },
 });
 
+// The default waits for a timer, which costs each read a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
+
 let nextReadId = 0;
 
 /** `load` must not give `undefined`, which stands for "still loading". Its arguments are plain JSON. */
@@ -36,4 +39,23 @@ export function refreshReads({ types }: Announcement): void {
   void readCache.invalidateQueries({
     predicate: ({ queryKey }) => (queryKey[1] as RecordType[]).some((type) => types.has(type)),
   });
+}
+
+/** A covered screen's reads wait, and catch up when it comes to the front. */
+export function catchUpReads(): void {
+  void readCache.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}
+
+/** Starts a read that the user is likely to want next. */
+export function readAhead<T>(read: Read<T>): void {
+  void readCache.prefetchQuery(read);
+}
+
+/** Gives a read its result, from work that came by it anyway. */
+export function supplyRead<T>({ queryKey }: Read<T>, result: T): void {
+  readCache.setQueryDefaults(queryKey, { gcTime: Infinity });
+  readCache.setQueryData(queryKey, result);
 }

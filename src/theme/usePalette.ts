@@ -1,10 +1,15 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { type Palette, type Scheme, palettes } from './palettes';
 
-export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One listener for the app. `useColorScheme` would add one for every piece of text.
+export const useScheme = create<Scheme>((set) => {
+  Appearance.addChangeListener(() => set(systemScheme(), true));
+  return systemScheme();
+});
 
 export function usePalette(): Palette {
   return palettes[useScheme()];

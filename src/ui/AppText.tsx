@@ -37,7 +37,7 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const styles = useStyles();
+  const styles = useToneStyles();
   const capped = maxScale !== undefined && STYLE_TEXT_SCALE > maxScale && sized(kind, maxScale);
   return (
     <Text
@@ -48,7 +48,7 @@ export function AppText({
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+export const useToneStyles = themedStyles((palette) => ({
   text: { color: palette.text },
   muted: { color: palette.muted },
   primary: { color: palette.primary },

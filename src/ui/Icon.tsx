@@ -1,8 +1,9 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import type { Tone } from '../theme/palettes';
-import { usePalette } from '../theme/usePalette';
+import { useToneStyles } from './AppText';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
@@ -12,7 +13,22 @@ interface Props {
   tone?: Tone;
 }
 
-/** Decoration only: the control around it carries the label. */
+/**
+ * Decoration only: the control around it carries the label. The font is loaded at start-up, so the glyph
+ * is plain text, without the library's two components that ask for it each time.
+ */
 export function Icon({ name, size = 22, tone = 'muted' }: Props): ReactElement {
-  return <MaterialIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, useToneStyles()[tone], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialIcons.getFontFamily(), userSelect: 'none' },
+});

@@ -44,7 +44,7 @@ export function Page({ title, leading = 'back', actions, fullWidth, children }: 
         <View style={[styles.column, !fullWidth && styles.readable]}>
           <Row space="xs" style={[styles.bar, inTabs && styles.tabBar]}>
             {!inTabs && (
-              <View style={styles.side}>
+              <View style={[styles.side, styles.leading]}>
                 <IconButton
                   icon={leading === 'close' ? 'close' : 'arrow-back'}
                   label={t(leading === 'close' ? 'common.close' : 'common.back')}
@@ -63,7 +63,15 @@ export function Page({ title, leading = 'back', actions, fullWidth, children }: 
             >
               {title}
             </AppText>
-            <Row space="none" style={[styles.side, styles.actions, leading === 'tab' && styles.title]}>
+            <Row
+              space="none"
+              style={[
+                styles.side,
+                styles.actions,
+                !actions && styles.spacer,
+                leading === 'tab' && styles.title,
+              ]}
+            >
               {actions}
             </Row>
           </Row>
@@ -96,8 +104,10 @@ const useStyles = themedStyles((palette) => ({
   readable: { maxWidth: READING_WIDTH },
   bar: { minHeight: 56, paddingHorizontal: gap.xs },
   tabBar: { minHeight: 60, paddingLeft: gap.l, paddingTop: gap.s, paddingBottom: gap.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   tabTitle: { flexShrink: 0, paddingRight: gap.s },
-  side: { flexGrow: 1, minWidth: 48, alignItems: 'flex-start' },
+  side: { flexGrow: 1, minWidth: 48 },
+  leading: { alignItems: 'flex-start' },
+  spacer: { flexBasis: 48 },
   actions: { justifyContent: 'flex-end', alignItems: 'center' },
 }));

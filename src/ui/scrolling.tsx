@@ -9,6 +9,10 @@ const keyboardProps = {
   automaticallyAdjustKeyboardInsets: true,
 } as const;
 
+const DRAWN_BEYOND_VIEW = 250;
+/** Each batch costs a layout of the page, and the default takes three or four to fill a phone. */
+const FIRST_DRAW = { initialDrawBatchSize: 7 };
+
 /** A page's content where it is short: padded, with even gaps. */
 export function Scroller({
   contentContainerStyle,
@@ -34,6 +38,8 @@ export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<
       {...keyboardProps}
       ItemSeparatorComponent={RowGap}
       contentContainerStyle={styles.content}
+      drawDistance={DRAWN_BEYOND_VIEW}
+      overrideProps={FIRST_DRAW}
       // Otherwise a row added at the top stays out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

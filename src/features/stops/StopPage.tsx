@@ -88,7 +88,7 @@ export function StopPage({ voyage, stop, contents: { photos, excursions, entries
         />
       )}
       {entries.map((written) => (
-        <EntryCard key={written.entry.id} {...written} />
+        <EntryCard key={written.entry.id} {...written} dated={written.entry.dayDate !== stop.dayDate} />
       ))}
       {port && <EarlierVisits port={port} before={stop.dayDate} />}
       <Panel flush style={styles.links}>

@@ -1,6 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import { Fault } from '../../lib/fault';
+import { connect } from '../db/connection';
+import type { Database } from '../db/database';
 import { documents } from '../files/documents';
 import { type Logbook, createLogbook } from './logbook';
 import { claimDatabase } from './soleInstance';
@@ -8,13 +8,13 @@ import { claimDatabase } from './soleInstance';
 const DATABASE_NAME = 'logbook.db';
 
 // Android closes the shared connection when a second handle is collected, so a retry reuses the first.
-let connection: Awaited<ReturnType<typeof openDatabaseAsync>> | undefined;
+let connection: Database | undefined;
 let opened: Logbook | undefined;
 
 export async function openAppLogbook(): Promise<Logbook> {
   try {
     if (!connection) await claimDatabase();
-    connection ??= await openDatabaseAsync(DATABASE_NAME);
+    connection ??= await connect(DATABASE_NAME);
     opened ??= await createLogbook({ db: connection, files: documents, clock: () => Date.now() });
     return opened;
   } catch (error) {

@@ -7,6 +7,8 @@ import { type Voyage, assembleVoyage } from '../../lib/voyage/voyage';
 import { type Database, LIST } from '../db/database';
 import { selectByIds, selectRecords } from '../db/records';
 
+export const BY_START = 'ORDER BY startDate, createdAt';
+
 /** Ports by id, from the catalogue or else the user's own. */
 export async function readPorts(db: Database, ids: Iterable<string>): Promise<Map<string, Port>> {
   const ports = new Map<string, Port>();
@@ -41,7 +43,7 @@ export async function readVoyage(db: Database, cruiseId: string): Promise<Voyage
 
 /** Cruises that end on `day` or later, the earliest start first. */
 export async function readVoyagesFrom(db: Database, day: Day): Promise<Voyage[]> {
-  const clauses = 'INDEXED BY cruises_by_end WHERE endDate >= ? ORDER BY startDate, createdAt';
+  const clauses = `INDEXED BY cruises_by_end WHERE endDate >= ? ${BY_START}`;
   return withStops(db, await selectRecords(db, 'cruise', clauses, [day]));
 }
 

@@ -6,7 +6,7 @@ import type { Voyage } from '../../lib/voyage/voyage';
 import type { Feed } from '../../lib/widgets/feed';
 import { selectRecords } from '../db/records';
 import type { Logbook } from '../logbook/logbook';
-import { withStops } from '../logbook/voyages';
+import { BY_START, withStops } from '../logbook/voyages';
 import { feedInPieces } from './buildFeed';
 
 const QUIET_MS = 400;
@@ -16,6 +16,8 @@ const CRUISES_PER_READ = 20;
 interface Parts {
   logbook: Logbook;
   present(): { moment: Moment; wording: Wording };
+  /** Hears of all the voyages that were read, unless a save has outdated them already. */
+  onRead?(voyages: Voyage[]): void;
   publish(feed: Feed): Promise<void>;
   onFailure(error: unknown): void;
 }
@@ -28,7 +30,7 @@ interface FeedKeeper {
   stop(): void;
 }
 
-export function createFeedKeeper({ logbook, present, publish, onFailure }: Parts): FeedKeeper {
+export function createFeedKeeper({ logbook, present, onRead, publish, onFailure }: Parts): FeedKeeper {
   let [isDue, isWorking, isHidden, isStopped] = [false, false, false, false];
   let endPause = (): void => undefined;
 
@@ -46,7 +48,8 @@ export function createFeedKeeper({ logbook, present, publish, onFailure }: Parts
   /** A few cruises at a time, so that a screen's own reads never queue behind a lifetime of them. */
   async function readVoyages(): Promise<Voyage[]> {
     const voyages: Voyage[] = [];
-    for (const cruises of chunk(await logbook.read((db) => selectRecords(db, 'cruise')), CRUISES_PER_READ)) {
+    const all = await logbook.read((db) => selectRecords(db, 'cruise', BY_START));
+    for (const cruises of chunk(all, CRUISES_PER_READ)) {
       voyages.push(...(await logbook.read((db) => withStops(db, cruises))));
       await pause(0);
     }
@@ -55,6 +58,7 @@ export function createFeedKeeper({ logbook, present, publish, onFailure }: Parts
 
   async function rebuild(): Promise<void> {
     const voyages = await readVoyages();
+    if (!isDue) onRead?.(voyages);
     const { moment, wording } = present();
     const pieces = feedInPieces(voyages, moment, wording);
     for (let sliceBegan = performance.now(); !isStopped;) {

@@ -2,6 +2,7 @@ import { appLogbook } from '../../services/logbook/appLogbook';
 import { refreshReads } from '../../store/readCache';
 import { startClock } from './clock';
 import { startIncomingFiles } from './incomingFiles';
+import { startInterruptedPick } from './interruptedPick';
 import { startSync } from './sync';
 import { startWidgets } from './widgets';
 
@@ -11,6 +12,7 @@ export function startBackgroundWork(): () => void {
     appLogbook().subscribe(refreshReads),
     startClock(),
     startIncomingFiles(),
+    startInterruptedPick(),
     startWidgets(),
     startSync(),
   ];

@@ -4,8 +4,9 @@ import { AppState } from 'react-native';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { createFeedKeeper } from '../../services/widgets/feedKeeper';
 import { host } from '../../services/widgets/host';
-import { VOYAGE_TYPES } from '../../store/commonReads';
+import { VOYAGE_TYPES, allVoyagesRead } from '../../store/commonReads';
 import { currentMoment, currentWording, useDevice } from '../../store/device';
+import { supplyRead } from '../../store/readCache';
 import { useWidgetFeed } from '../../store/widgetFeed';
 
 /** Keeps the widgets' feed current. It only listens to saves, so a failure here cannot block one. */
@@ -18,6 +19,8 @@ export function startWidgets(): () => void {
       builtAt = moment.now;
       return { moment, wording: currentWording() };
     },
+    // The Atlas and Insights need the same voyages, and so open without reading them.
+    onRead: (voyages) => supplyRead(allVoyagesRead(), voyages),
     publish(feed) {
       useWidgetFeed.setState({ feed, failure: null });
       return host.publish(feed);

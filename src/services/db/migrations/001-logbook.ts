@@ -40,6 +40,7 @@ CREATE TABLE entries (
 ) STRICT;
 CREATE INDEX entries_by_cruise ON entries (cruiseId, stopId);
 CREATE INDEX entries_by_stop ON entries (stopId);
+CREATE INDEX entries_for_search ON entries (time, foldedText);
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY, cruiseId TEXT NOT NULL, ownerType TEXT NOT NULL, ownerId TEXT NOT NULL,

@@ -1,0 +1,1 @@
+export const LOCKING_MODE: 'NORMAL' | 'EXCLUSIVE' = 'NORMAL';

@@ -10,7 +10,7 @@ type Paths<T> = {
 }[keyof T & string];
 
 export type MessageKey = Paths<typeof en>;
-/** `count` picks between a message's `one` and `other` forms. */
+/** `count` picks between a message's `one` and `other` forms. i18n-js keeps `scope` and `locale` for itself. */
 export type Translate = (key: MessageKey, values?: FaultValues) => string;
 
 export function translator(language: Language, number: (value: number) => string): Translate {

@@ -14,5 +14,7 @@ export class Fault extends Error {
 
 /** SQLite, the phones' file systems and browsers each word a full disk differently. */
 export function isDiskFull(error: unknown): boolean {
-  return /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|QuotaExceeded/i.test(String(error));
+  return /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|Speicherplatz|gen(?:ug|ügend) Platz|QuotaExceeded/i.test(
+    String(error),
+  );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import type { MessageKey } from '../i18n/translate';
 import { useWording } from '../store/device';
@@ -23,6 +23,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const { t } = useWording();
   const { wide } = useWindowShape();
+  // Four German labels fill a small phone at their usual size.
+  const labelScale = useWindowDimensions().width < 375 ? 1 : 1.15;
   const frame = wide
     ? [styles.rail, { paddingTop: insets.top + gap.l, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={[styles.tab, wide ? styles.railTab : styles.barTab]}
           >
             <Icon name={icon} size={24} tone={tone} />
-            <AppText kind="label" tone={tone} maxScale={1.15} style={styles.label}>
+            <AppText kind="label" tone={tone} maxScale={labelScale} style={styles.label}>
               {t(label)}
             </AppText>
           </Tappable>

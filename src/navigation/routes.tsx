@@ -48,9 +48,13 @@ const editor = { animation: 'slide_from_bottom', animationDuration: 250, gesture
 
 /** Each screen declares its own parameters. They are strings, so that every screen has a link. */
 export const AppStack = createNativeStackNavigator({
-  layout: ({ children }) => <SheetLayer>{children}</SheetLayer>,
+  layout: ({ state, children }) => {
+    const front = state.routes[state.index]!;
+    return <SheetLayer place={`${front.key} ${front.state?.index ?? 0}`}>{children}</SheetLayer>;
+  },
   screenLayout,
-  screenOptions: { headerShown: false, ...stackKeepsLayout },
+  // Otherwise, from iOS 26, a drag anywhere goes back, and the chart could not be panned.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false, ...stackKeepsLayout },
   screens: {
     Tabs,
     Cruise: { screen: CruiseScreen, linking: 'cruises/:cruiseId' },

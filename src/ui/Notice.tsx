@@ -22,7 +22,11 @@ export function Notice({ message, tone = 'muted', children }: Props): ReactEleme
       <Row>
         <Icon name={ICONS[tone]} tone={tone} />
         <Column fill>
-          <AppText kind="caption" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+          <AppText
+            kind="caption"
+            role={tone === 'danger' ? 'alert' : undefined}
+            accessibilityLiveRegion="polite"
+          >
             {message}
           </AppText>
         </Column>

@@ -29,7 +29,7 @@ export function Page({ title, leading = 'back', actions, fullWidth, children }: 
   const { t } = useWording();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { wide } = useWindowShape();
+  const { wide, cramped } = useWindowShape();
   const inTabs = leading === 'tab' || leading === 'pane';
   const clear = {
     paddingTop: insets.top,
@@ -58,7 +58,7 @@ export function Page({ title, leading = 'back', actions, fullWidth, children }: 
               aria-level={1}
               centred={!inTabs}
               numberOfLines={2}
-              maxScale={1.3}
+              maxScale={cramped && !inTabs ? 1.1 : 1.3}
               style={leading === 'tab' ? styles.tabTitle : styles.title}
             >
               {title}

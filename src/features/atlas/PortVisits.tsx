@@ -43,7 +43,7 @@ function PortItem({ row, photoSize }: { row: PortRow; photoSize: number }): Reac
     case 'entry':
       return (
         <View style={styles.entry}>
-          <EntryCard entry={row.entry} photos={row.photos} />
+          <EntryCard entry={row.entry} photos={row.photos} dated={row.dated} />
         </View>
       );
   }

@@ -11,7 +11,7 @@ export type PortRow = { key: string } & (
   | { kind: 'section'; section: Section }
   | { kind: 'visit'; calls: PortCall[]; today: boolean; excursions: Excursion[]; last: boolean }
   | { kind: 'photos'; photos: Photo[]; today: boolean; last: boolean }
-  | { kind: 'entry'; entry: JournalEntry; photos: Photo[] }
+  | { kind: 'entry'; entry: JournalEntry; photos: Photo[]; dated: boolean }
 );
 
 /** Booked calls, then visits from the latest back, then missed calls. */
@@ -46,6 +46,7 @@ export function portRows(record: PortRecord, visits: readonly Visit[], columns: 
         key: `entry ${entry.id}`,
         entry,
         photos: photosOf(entry.id),
+        dated: entry.dayDate !== calls[0]?.stop.dayDate,
       })),
     ];
   }

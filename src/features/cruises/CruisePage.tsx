@@ -25,6 +25,7 @@ export type CruiseTab = (typeof TABS)[number];
 
 /** Below this height the readouts scroll with the timeline, to leave it room. */
 const SHORT_WINDOW = 700;
+const CHARACTERS_IN_A_LINE = 44;
 
 interface Props {
   firstTab?: CruiseTab;
@@ -38,19 +39,21 @@ function LoadedCruise({ voyage, firstTab, inPane = false }: Props & { voyage: Vo
   const [tab, setTab] = useState(TABS.find((one) => one === firstTab) ?? 'timeline');
   const openMenu = useCruiseMenu(voyage, inPane);
   const { height } = useWindowDimensions();
-  const scrollsReadouts = useWindowShape().cramped || height < SHORT_WINDOW;
+  const { cramped } = useWindowShape();
+  const scrollsReadouts = cramped || height < SHORT_WINDOW;
   const progress = useMemo(() => progressOf(voyage, moment), [voyage, moment]);
 
   const { name, cabin, startDate, endDate } = voyage.cruise;
-  const facts = [
-    ...shipAndLine(voyage.cruise),
-    cabin && t('cruises.cabinNumber', { cabin }),
-    dayRange(startDate, endDate),
-  ];
+  const aboard = [...shipAndLine(voyage.cruise), cabin && t('cruises.cabinNumber', { cabin })]
+    .filter(Boolean)
+    .join(' · ');
+  const dates = dayRange(startDate, endDate);
+  // The dates get a line of their own rather than break in the middle.
+  const separator = cramped || aboard.length + dates.length > CHARACTERS_IN_A_LINE ? '\n' : ' · ';
   const summary = (
     <Column space="m">
-      <AppText kind="caption" tone="muted" centred={!inPane}>
-        {facts.filter(Boolean).join(' · ')}
+      <AppText kind="caption" tone="muted" centred={!inPane} numberOfLines={4}>
+        {`${aboard}${separator}${dates}`}
       </AppText>
       <CruiseReadouts voyage={voyage} progress={progress} />
     </Column>

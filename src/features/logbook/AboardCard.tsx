@@ -33,8 +33,10 @@ export function AboardCard({ voyage, whereabouts: { call, date }, onOpen }: Prop
       <Tappable onPress={() => onOpen(cruise.id)} style={styles.top}>
         <Row style={styles.title}>
           <Column fill space="none">
-            <AppText kind="heading">{cruise.name}</AppText>
-            <AppText kind="caption" tone="muted">
+            <AppText kind="heading" numberOfLines={2}>
+              {cruise.name}
+            </AppText>
+            <AppText kind="caption" tone="muted" numberOfLines={3}>
               {[
                 cruise.ship,
                 dayRange(cruise.startDate, cruise.endDate),

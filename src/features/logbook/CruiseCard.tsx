@@ -65,8 +65,10 @@ export const CruiseCard = memo(function CruiseCard({
         )}
       </View>
       <Column fill space="none">
-        <AppText kind="heading">{cruise.name}</AppText>
-        <AppText kind="caption" tone="muted">
+        <AppText kind="heading" numberOfLines={3}>
+          {cruise.name}
+        </AppText>
+        <AppText kind="caption" tone="muted" numberOfLines={2}>
           {[...shipAndLine(cruise), cruise.isSample && t('logbook.sample')].filter(Boolean).join(' · ')}
         </AppText>
         <AppText kind="caption" tone="muted">

@@ -25,7 +25,7 @@ export function StopFacts({
 }): ReactElement {
   const { t, day, clock, countryName, exactStay } = useWording();
   const navigation = useNavigation();
-  const minutes = minutesInPort(stop);
+  const minutes = stop.missed ? null : minutesInPort(stop);
   const timeOf = (time: WallTime): string => {
     const daysLater = daysBetween(stop.dayDate, dayOf(time));
     return daysLater ? `${clock(time)} +${daysLater}` : clock(time);

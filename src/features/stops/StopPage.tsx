@@ -92,12 +92,14 @@ export function StopPage({ voyage, stop, contents: { photos, excursions, entries
       ))}
       {port && <EarlierVisits port={port} before={stop.dayDate} />}
       <Panel flush style={styles.links}>
-        <ListRow
-          icon="event"
-          title={t('cruises.addToCalendar')}
-          trailing={null}
-          onPress={() => addToCalendar(voyage, stop)}
-        />
+        {!stop.missed && (
+          <ListRow
+            icon="event"
+            title={t('cruises.addToCalendar')}
+            trailing={null}
+            onPress={() => addToCalendar(voyage, stop)}
+          />
+        )}
         {port && (
           <ListRow
             icon="public"

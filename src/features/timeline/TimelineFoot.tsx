@@ -70,7 +70,7 @@ export function TimelineFoot({
             look="text"
             icon="notes"
             label={t('cruises.addNotes')}
-            onPress={() => navigation.navigate('CruiseEditor', params)}
+            onPress={() => navigation.navigate('CruiseEditor', { ...params, focus: 'notes' })}
           />
         )}
       </Panel>

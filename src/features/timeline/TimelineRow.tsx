@@ -33,6 +33,7 @@ export interface TimelineItem {
   first?: 'newCountry' | 'newPort';
 }
 
+const CHARACTERS_IN_A_LINE = 32;
 const DAY_WIDTH = 34;
 const DAY_MAX_SCALE = 1.4;
 
@@ -55,7 +56,8 @@ export const TimelineRow = memo(function TimelineRow(item: TimelineItem): ReactE
   const wording = useWording();
   const { t, day, stopName, stopTimes, countryName, clock } = wording;
   const navigation = useNavigation();
-  const thumbnails = useWindowShape().cramped ? 2 : 3;
+  const { cramped } = useWindowShape();
+  const thumbnails = cramped ? 2 : 3;
   const dayWidth = DAY_WIDTH * Math.min(useTextScale(), DAY_MAX_SCALE);
   const open = (): void => navigation.navigate('Stop', { stopId: stop.id });
 
@@ -66,9 +68,9 @@ export const TimelineRow = memo(function TimelineRow(item: TimelineItem): ReactE
     </AppText>
   );
   const allAboard = stop.allAboard && t('stops.allAboardAt', { time: clock(stop.allAboard) });
-  const details = [stop.port && countryName(stop.port.countryCode), allAboard, stopTimes(stop)]
-    .filter(Boolean)
-    .join(' · ');
+  const facts = [stop.port && countryName(stop.port.countryCode), allAboard, stopTimes(stop)].filter(Boolean);
+  // Times get lines of their own rather than break in the middle.
+  const details = facts.join(cramped || facts.join().length > CHARACTERS_IN_A_LINE ? '\n' : ' · ');
 
   return (
     <View style={styles.row}>

@@ -1,16 +1,14 @@
 import { clockOf, dayOf, shiftWallTime, wallTime } from '../time/days';
 import { readTypedClock } from '../time/typedClock';
 import { type Zone, wallTimeAt } from '../time/zones';
-import { dayField } from '../records/fields';
+import { isDay } from '../records/fields';
 import type { Written } from './fieldFaults';
 
 // Each function passes on what it cannot read, so that the record's schema names the fault.
 
-const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
-
-function isDay(value: unknown): value is string {
-  return dayField.safeParse(value).success;
-}
+// With ranges, since Hermes's Date.parse rolls an impossible time over.
+const DATE_AND_TIME =
+  /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::[0-5]\d(?:\.\d+)?)?(Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)?$/;
 
 function bareClock(value: unknown): string | null {
   return typeof value === 'string' ? readTypedClock(value.replace(/^(\d\d?:\d\d):\d\d$/, '$1')) : null;
@@ -49,7 +47,7 @@ export function entryTimes(entry: Written, zone: Zone | undefined): Written {
 export function asStamp(value: unknown): unknown {
   if (typeof value !== 'string') return value;
   const match = DATE_AND_TIME.exec(value);
-  if (!match && !isDay(value)) return value;
+  if (!isDay(match ? match[1] : value)) return value;
   const instant = Date.parse(match && !match[3] ? `${value.replace(' ', 'T')}Z` : value.replace(' ', 'T'));
   return Number.isNaN(instant) ? value : new Date(instant).toISOString();
 }

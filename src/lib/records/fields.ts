@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { Day } from '../time/days';
 import { isKnownZone } from '../time/zones';
 
 // Each message is the key of its translation, so forms and importers can show it as it is.
@@ -43,6 +44,6 @@ export function optional<T extends z.ZodType>(field: T): z.ZodDefault<z.ZodNulla
   return field.nullable().default(null);
 }
 
-export function isDay(text: string): boolean {
-  return dayField.safeParse(text).success;
+export function isDay(value: unknown): value is Day {
+  return dayField.safeParse(value).success;
 }

@@ -11,7 +11,7 @@ import { Row } from '../layout';
 import { Overlay } from '../platform/Overlay';
 import { type OpenSheet, useSheetStack } from './sheetStack';
 
-function Sheet({ title, tall, content, dismiss }: OpenSheet): ReactElement {
+function Sheet({ title, tall, content, dismiss, place }: OpenSheet & { place: string }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -19,6 +19,11 @@ function Sheet({ title, tall, content, dismiss }: OpenSheet): ReactElement {
   useEffect(() => {
     Animated.timing(rise, { toValue: 0, duration: 120, useNativeDriver: true }).start();
   }, [rise]);
+  // A link or the browser's Back can change the screen under a sheet that still acts on the old one.
+  const [openedOver] = useState(place);
+  useEffect(() => {
+    if (place !== openedOver) dismiss();
+  }, [place, openedOver, dismiss]);
 
   return (
     <Overlay label={title} onDismiss={dismiss}>
@@ -50,17 +55,22 @@ function Sheet({ title, tall, content, dismiss }: OpenSheet): ReactElement {
   );
 }
 
-/** Draws the open sheets over the app, which screen readers skip meanwhile. */
-export function SheetLayer({ children }: { children: ReactNode }): ReactElement {
+/** Draws the open sheets over the app, which screen readers skip meanwhile. `place` names the screen in front. */
+export function SheetLayer({ place, children }: { place: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const sheets = useSheetStack((state) => state.sheets);
   return (
     <>
-      <View style={styles.fill} importantForAccessibility={sheets.length ? 'no-hide-descendants' : 'auto'}>
+      {/* Flattened and unflattened with each sheet, it would detach every native screen. */}
+      <View
+        collapsable={false}
+        style={styles.fill}
+        importantForAccessibility={sheets.length ? 'no-hide-descendants' : 'auto'}
+      >
         {children}
       </View>
       {sheets.map((sheet) => (
-        <Sheet key={sheet.id} {...sheet} />
+        <Sheet key={sheet.id} {...sheet} place={place} />
       ))}
     </>
   );

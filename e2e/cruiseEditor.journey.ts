@@ -76,6 +76,21 @@ test('new dates ask about the itinerary, and stops left outside block Save', asy
   await expect(field(page, 'Arrival: 08:00')).toBeVisible();
 });
 
+test('a cruise that is cut short leads to its itinerary, and keeps the new dates meanwhile', async ({
+  page,
+}) => {
+  await openApp(page, { logbook: westernMed(), at: '/edit/cruise?cruiseId=med' });
+  await fill(page, { Nights: '6' });
+  await button(page, 'Save').click();
+  await button(page, 'Edit itinerary').click();
+  await button(page, /^More for Barcelona, Sat 22/).click();
+  await sheet(page).getByRole('button', { name: 'Remove' }).click();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Nights')).toHaveValue('6');
+  await button(page, 'Save').click();
+  await expect(button(page, /Western Med/)).toContainText('6 nights');
+});
+
 test('"Sail this again" copies the itinerary to new dates, and nothing else', async ({ page }) => {
   await openApp(page, { logbook: westernMed(), at: '/cruises/med' });
   await fromMenu(page, 'Sail this again');

@@ -1,5 +1,5 @@
 import { aCall, aCruise } from '../__tests__/support/records';
-import { westernMed } from '../__tests__/support/westernMed';
+import { IN_NAPLES, westernMed } from '../__tests__/support/westernMed';
 import { button, expect, field, goTo, openApp, sheet, tab, test, text } from './support/app';
 
 test('opening and saving five times shifts no time, far from the port', async ({ page }) => {
@@ -38,4 +38,25 @@ test('a stop moves to another date with its entry, and can then be deleted witho
   await tab(page, 'Journal').click();
   await expect(text(page, 'Tue 18 May')).toBeVisible();
   await expect(text(page, /Vesuvius/)).toBeVisible();
+});
+
+test('aboard, a stop added to a full itinerary starts on today', async ({ page }) => {
+  await openApp(page, { now: IN_NAPLES, logbook: westernMed(), at: '/edit/stop?cruiseId=med' });
+  await expect(button(page, /^Date: Mon 17 May 2027/)).toBeVisible();
+});
+
+test('an excursion after midnight lands on the second day of the stay, and says so', async ({ page }) => {
+  await openApp(page, { logbook: westernMed(), at: '/cruises/med' });
+  await button(page, /^Ibiza/).click();
+  for (const [title, time] of [
+    ['Club', '0030'],
+    ['Beach', '11'],
+    ['Up early', '7'],
+  ]) {
+    await button(page, 'Add excursion').click();
+    await field(page, 'Title').fill(title);
+    await field(page, 'Start time').fill(time);
+    await button(page, 'Save').click();
+  }
+  await expect(button(page, /^(Club|Beach|Up early)/)).toHaveText([/Thu 07:00/, /Thu 11:00/, /Fri 00:30/]);
 });

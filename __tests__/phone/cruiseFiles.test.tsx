@@ -149,3 +149,25 @@ it('says that Replace will reach other devices when sync is on', async () => {
   expect(await screen.findByText(/will reach your other devices/)).toBeOnTheScreen();
   expect((await storedRecords()).cruise).toEqual([]);
 });
+
+it('finds its photos after an update has moved the documents folder', async () => {
+  await renderApp();
+  offered(cruiseFile);
+  await openLink(ADDRESS);
+  await press('Import');
+  await screen.findByText(/^Imported: 1 cruise/);
+  const paths = (await storedRecords()).photo.map(({ localUri }) => localUri);
+  const pictures = await Promise.all(paths.map(documents.read));
+
+  const moved = new Directory('file:///mock/after-update/');
+  for (const path of paths) {
+    const target = new File(moved, path);
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(Paths.document, path).move(target);
+  }
+  expect(await documents.exists(paths[0])).toBe(false);
+  const folder = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+  expect(await Promise.all(paths.map(documents.read))).toEqual(pictures);
+  expect(await documents.uriOf(paths[0])).toContain('after-update');
+  folder.mockRestore();
+});

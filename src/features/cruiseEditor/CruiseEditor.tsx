@@ -68,7 +68,15 @@ export function CruiseEditor({ task, focus }: { task: CruiseTask; focus?: Openin
       <Scroller>
         <CruiseFields editor={editor} focus={focus}>
           {strays.length > 0 && (editor.faults.startDate ?? editor.faults.endDate) && (
-            <Notice tone="danger" message={[t('cruises.strays'), ...strayLines].join('\n')} />
+            <Notice tone="danger" message={[t('cruises.strays'), ...strayLines].join('\n')}>
+              {task.kind === 'edit' && (
+                <ActionButton
+                  look="outlined"
+                  label={t('cruises.editItinerary')}
+                  onPress={() => navigation.navigate('Itinerary', { cruiseId: editor.value.id })}
+                />
+              )}
+            </Notice>
           )}
           {editor.value.pendingStops.length > 0 && <PendingStops editor={editor} isRepeat={isRepeat} />}
         </CruiseFields>

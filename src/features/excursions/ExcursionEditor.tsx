@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useEditor } from '../../hooks/useEditor';
 import type { Excursion, Stop } from '../../lib/records/types';
 import { dayOf, eachDay } from '../../lib/time/days';
-import { type ExcursionForm, checkExcursionForm } from '../../lib/voyage/excursionForm';
+import { type ExcursionForm, checkExcursionForm, excursionDay } from '../../lib/voyage/excursionForm';
 import { newId } from '../../services/device/ids';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { useWording } from '../../store/device';
@@ -33,7 +33,7 @@ export function ExcursionEditor({ stop, excursion, usualCurrency }: Props): Reac
       return {
         id: excursion?.id ?? newId(),
         title: excursion?.title ?? '',
-        day: dayOf(excursion?.startTime ?? stop.dayDate),
+        day: excursion?.startTime ? dayOf(excursion.startTime) : null,
         startTime: excursion?.startTime ? clock(excursion.startTime) : '',
         cost: excursion?.cost ? typedAmount(excursion.cost, currency) : '',
         currency,
@@ -83,7 +83,7 @@ export function ExcursionEditor({ stop, excursion, usualCurrency }: Props): Reac
               <Pill
                 key={one}
                 label={day(one, 'weekdayDayMonth')}
-                selected={one === value.day}
+                selected={one === excursionDay(value, stop)}
                 onPress={() => change({ day: one })}
               />
             ))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Excursion } from '../../lib/records/types';
+import { type WallTime, dayOf } from '../../lib/time/days';
 import { useWording } from '../../store/device';
 import { ActionButton } from '../../ui/ActionButton';
 import { ListRow } from '../../ui/ListRow';
@@ -16,16 +17,19 @@ export function ExcursionList({
   stopId: string;
   excursions: readonly Excursion[];
 }): ReactElement {
-  const { t, clock, money } = useWording();
+  const { t, day, clock, money } = useWording();
   const navigation = useNavigation();
   const open = (excursionId?: string): void =>
     navigation.navigate('ExcursionEditor', { stopId, excursionId });
+  const days = new Set(excursions.flatMap(({ startTime }) => (startTime ? dayOf(startTime) : [])));
+  const when = (time: WallTime): string =>
+    days.size > 1 ? `${day(time, 'weekday')} ${clock(time)}` : clock(time);
   return (
     <>
       <SectionTitle title={t('stops.excursions')} />
       {excursions.map((excursion) => {
         const { id, title, startTime, cost, currency, notes } = excursion;
-        const facts = [startTime && clock(startTime), cost && currency && money(cost, currency)]
+        const facts = [startTime && when(startTime), cost && currency && money(cost, currency)]
           .filter(Boolean)
           .join(' · ');
         return (

@@ -1,4 +1,5 @@
 import { AS_SEA_DAY, type StopDraft, blankStop, draftOf, stayFaults } from '../../lib/itinerary/stopDraft';
+import { presentOf } from '../../lib/journal/placement';
 import type { FieldFaults } from '../../lib/records/check';
 import { dayField } from '../../lib/records/fields';
 import type { Cruise } from '../../lib/records/types';
@@ -6,18 +7,20 @@ import { type Day, clampDay, eachDay } from '../../lib/time/days';
 import type { PlacedStop, Voyage } from '../../lib/voyage/voyage';
 import { newId } from '../../services/device/ids';
 import type { StopEdit } from '../../services/logbook/stopEdits';
-import { currentWording } from '../../store/device';
+import { currentMoment, currentWording } from '../../store/device';
 
 /** A port's fields are kept while "Sea day" is chosen, so that switching back loses nothing. */
 export interface StopForm extends StopDraft, Omit<StopEdit, 'after'> {
   seaLabel: string;
 }
 
-/** The day that was asked for, or else the first without a stop. */
-function dayForNewStop({ cruise: { startDate, endDate }, stops }: Voyage, asked?: string): Day {
-  const taken = new Set(stops.map(({ dayDate }) => dayDate));
+/** The day that was asked for, or else the first without a stop, today aboard, or the last. */
+function dayForNewStop(voyage: Voyage, asked?: string): Day {
+  const { startDate, endDate } = voyage.cruise;
+  const present = presentOf(voyage, currentMoment());
+  const taken = new Set(voyage.stops.map(({ dayDate }) => dayDate));
   const day = dayField.safeParse(asked).data ?? eachDay(startDate, endDate).find((each) => !taken.has(each));
-  return clampDay(day ?? endDate, startDate, endDate);
+  return clampDay(day ?? (present.aboard ? present.day : endDate), startDate, endDate);
 }
 
 export function startingForm(voyage: Voyage, stop?: PlacedStop, day?: string): StopForm {

@@ -1,18 +1,27 @@
 import { readTypedAmount } from '../money/typedAmount';
 import { type Checked, checkRecord } from '../records/check';
 import type { RecordFields, Stop } from '../records/types';
-import { type Day, wallTime } from '../time/days';
+import { type Day, shiftDay, wallTime } from '../time/days';
 import { readTypedClock } from '../time/typedClock';
 
 /** The excursion editor's fields as they are typed. */
 export interface ExcursionForm {
   id: string;
   title: string;
-  day: Day;
+  /** Null until the user chooses a day of an overnight stay. */
+  day: Day | null;
   startTime: string;
   cost: string;
   currency: string;
   notes: string;
+}
+
+/** A time before the ship's arrival is on the next day, if the ship is still there then. */
+export function excursionDay({ day, startTime }: ExcursionForm, { dayDate, arrival, departure }: Stop): Day {
+  const clock = readTypedClock(startTime);
+  if (day || !clock || !arrival || !departure) return day ?? dayDate;
+  const nextDay = shiftDay(dayDate, 1);
+  return wallTime(dayDate, clock) < arrival && wallTime(nextDay, clock) <= departure ? nextDay : dayDate;
 }
 
 export function checkExcursionForm(
@@ -26,7 +35,7 @@ export function checkExcursionForm(
     ...form,
     cruiseId: stop.cruiseId,
     stopId: stop.id,
-    startTime: clock && wallTime(form.day, clock),
+    startTime: clock && wallTime(excursionDay(form, stop), clock),
     cost: cost?.amount ?? null,
     currency: cost && form.currency,
   });

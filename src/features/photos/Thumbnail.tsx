@@ -1,12 +1,12 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { locateThumbnail } from '../../services/photos/photoUris';
 import { useWording } from '../../store/device';
 import { corner } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
+import { CoverImage } from '../../ui/platform/CoverImage';
 import { usePhotoFile } from './usePhotoFile';
 
 /** A photo's square thumbnail, or a placeholder where its file is missing. */
@@ -21,17 +21,7 @@ export function Thumbnail({ localUri, size }: { localUri: string; size: number }
           <Icon name="hide-image" size={Math.min(32, size / 2)} />
         </View>
       )}
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={localUri}
-          // The default keeps a copy on disk, which would outlive a deleted photo.
-          cachePolicy="memory"
-          accessibilityLabel=""
-          onError={reportBroken}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <CoverImage uri={uri} onError={reportBroken} /> : null}
     </View>
   );
 }

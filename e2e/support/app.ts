@@ -18,7 +18,7 @@ export interface Start {
   realTimers?: boolean;
 }
 
-export const ON_SHORE = '2027-05-05T10:00:00+02:00';
+const ON_SHORE = '2027-05-05T10:00:00+02:00';
 
 const shown = (page: Page) => page.getByRole('heading').first().waitFor();
 

@@ -17,7 +17,9 @@ export interface Readout {
 /** Small labels over large numbers. They share a row, and wrap where their words need it. */
 export function Readouts({ items }: { items: readonly Readout[] }): ReactElement {
   // Four that cannot share a row look better two by two than three and one.
-  const inPairs = useWindowShape().cramped && items.length === 4;
+  const inARow = useWindowShape().cramped && items.length === 4 ? 2 : items.length;
+  // Equal shares, less the gaps. Only a cell whose words need more takes more.
+  const minWidth = `${100 / inARow - (inARow > 3 ? 5 : 3)}%` as const;
   return (
     <Row wrap style={styles.row}>
       {items.map(({ label, value, tone }) => (
@@ -27,7 +29,7 @@ export function Readouts({ items }: { items: readonly Readout[] }): ReactElement
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.cell, inPairs && styles.half]}
+          style={[styles.cell, { minWidth }]}
         >
           <AppText kind="label" tone="muted" centred>
             {label}
@@ -43,10 +45,10 @@ export function Readouts({ items }: { items: readonly Readout[] }): ReactElement
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  half: { minWidth: '40%' },
+
   cell: {
     flexGrow: 1,
-    minWidth: 64,
+
     maxWidth: '100%',
     justifyContent: 'center',
     gap: 2,

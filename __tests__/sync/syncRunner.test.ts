@@ -26,6 +26,15 @@ it('gathers a run of edits into one round, and is not up to date in between', as
   expect(status()).toEqual({ state: 'upToDate' });
 });
 
+it('sends a waiting edit with no timer, as Android has none in the background', async () => {
+  const { runner, round } = running();
+  await pass(0);
+  runner.request(2000);
+  runner.request();
+  await Promise.resolve();
+  expect([round.mock.calls.length, jest.getTimerCount()]).toEqual([2, 0]);
+});
+
 it('holds back while offline, and runs on reconnecting', async () => {
   const { runner, round, status } = running();
   runner.update({ online: false });

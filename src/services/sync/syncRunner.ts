@@ -40,7 +40,7 @@ export function createSyncRunner(
   let retries = 0;
 
   async function run(): Promise<void> {
-    if (running) return;
+    if (running || !conditions.enabled || !conditions.online) return;
     running = true;
     requested = false;
     const status = await round(() => requested).then(statusOf, statusOfFailure);
@@ -57,7 +57,9 @@ export function createSyncRunner(
     retries = 0;
     const { enabled, online } = conditions;
     report({ state: !enabled ? 'off' : online ? 'syncing' : 'offline' });
-    if (enabled && online) timer = setTimeout(run, afterMilliseconds);
+    // Android stops all timers as the app leaves the screen, which is when the last edit must go out.
+    if (!afterMilliseconds) void Promise.resolve().then(run);
+    else if (enabled && online) timer = setTimeout(run, afterMilliseconds);
   }
 
   return {

@@ -25,3 +25,12 @@ it('closes the sheet, and not the page, on the back button', async () => {
   act(() => void expect(onBack({} as never)).toBe(true));
   expect(await answer).toBe(false);
 });
+
+it('keeps a native view around the screens, so that opening a sheet does not detach them', async () => {
+  await openQuestion();
+  const covered = { importantForAccessibility: 'no-hide-descendants', collapsable: false };
+  const stacks = screen
+    .UNSAFE_queryAllByProps(covered)
+    .flatMap((view) => view.findAllByType('RNSScreenStack' as never));
+  expect(stacks).not.toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { plainLocales } from '../../src/i18n/locale';
 import { createWording } from '../../src/i18n/wording';
 import { createFeedKeeper } from '../../src/services/widgets/feedKeeper';
-import { aCruise } from '../support/records';
+import { aCall, aCruise } from '../support/records';
 import { testLogbook } from '../support/testLogbook';
 
 async function keeperOnADevice() {
@@ -13,7 +13,7 @@ async function keeperOnADevice() {
   logbook.subscribe(keeper.refresh);
   const save = (name: string) => logbook.write({ put: { cruise: [aCruise({ id: 'one', name })] } });
   const titles = () => publish.mock.calls.map(([feed]) => feed.pages[0].panel.title);
-  return { keeper, publish, onFailure, save, titles };
+  return { logbook, keeper, publish, onFailure, save, titles };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -64,4 +64,19 @@ test('once stopped it leaves no timer and publishes nothing', async () => {
   expect(jest.getTimerCount()).toBe(0);
   await jest.runAllTimersAsync();
   expect(titles()).toEqual([]);
+});
+
+test('a later build sees a new stop, a renamed own port and a deleted cruise', async () => {
+  const { logbook, publish } = await keeperOnADevice();
+  const cruise = aCruise();
+  const port = { id: 'own', name: 'Cala Una', countryCode: 'ES', lat: 39, lon: 3, timezone: 'Europe/Madrid' };
+  const feedAfter = async (change) => {
+    await logbook.write(change);
+    await jest.runAllTimersAsync();
+    return JSON.stringify(publish.mock.lastCall);
+  };
+  expect(await feedAfter({ put: { cruise: [cruise], port: [port] } })).not.toContain('Cala');
+  expect(await feedAfter({ put: { stop: [aCall(cruise, cruise.startDate, 'own')] } })).toContain('Cala Una');
+  expect(await feedAfter({ put: { port: [{ ...port, name: 'Cala Dos' }] } })).toContain('Cala Dos');
+  expect(await feedAfter({ remove: { cruise: [cruise.id] } })).not.toContain('Western Med');
 });

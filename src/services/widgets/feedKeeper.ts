@@ -4,7 +4,8 @@ import type { Wording } from '../../i18n/wording';
 import type { Moment } from '../../lib/time/zones';
 import type { Voyage } from '../../lib/voyage/voyage';
 import type { Feed } from '../../lib/widgets/feed';
-import { selectRecords } from '../db/records';
+import { selectValues } from '../db/database';
+import { selectByIds } from '../db/records';
 import type { Logbook } from '../logbook/logbook';
 import { BY_START, withStops } from '../logbook/voyages';
 import { feedInPieces } from './buildFeed';
@@ -16,7 +17,7 @@ const CRUISES_PER_READ = 20;
 interface Parts {
   logbook: Logbook;
   present(): { moment: Moment; wording: Wording };
-  /** Hears of all the voyages that were read, unless a save has outdated them already. */
+  /** Hears of all the voyages, the earliest start first. */
   onRead?(voyages: Voyage[]): void;
   publish(feed: Feed): Promise<void>;
   onFailure(error: unknown): void;
@@ -45,20 +46,35 @@ export function createFeedKeeper({ logbook, present, onRead, publish, onFailure 
     });
   }
 
-  /** A few cruises at a time, so that a screen's own reads never queue behind a lifetime of them. */
+  const known = new Map<string, Voyage>();
+  const stopForgetting = logbook.subscribe(({ types, cruiseIds }) => {
+    if (types.has('port')) known.clear();
+    else if (types.has('cruise') || types.has('stop')) cruiseIds.forEach((id) => known.delete(id));
+  });
+
+  /** Only what changed, and a few cruises at a time, so that a screen's own reads never queue behind them. */
   async function readVoyages(): Promise<Voyage[]> {
-    const voyages: Voyage[] = [];
-    const all = await logbook.read((db) => selectRecords(db, 'cruise', BY_START));
-    for (const cruises of chunk(all, CRUISES_PER_READ)) {
-      voyages.push(...(await logbook.read((db) => withStops(db, cruises))));
+    const ids = await logbook.read((db) =>
+      selectValues<string>(db, `SELECT id AS value FROM cruises ${BY_START}`),
+    );
+    for (const unknown of chunk(
+      ids.filter((id) => !known.has(id)),
+      CRUISES_PER_READ,
+    )) {
+      await logbook.read(async (db) => {
+        for (const voyage of await withStops(db, await selectByIds(db, 'cruise', unknown)))
+          known.set(voyage.cruise.id, voyage);
+      });
       await pause(0);
     }
-    return voyages;
+    return ids.flatMap((id) => known.get(id) ?? []);
   }
 
   async function rebuild(): Promise<void> {
     const voyages = await readVoyages();
-    if (!isDue) onRead?.(voyages);
+    // A save during the read has outdated it, and the next round reads what it changed.
+    if (isDue) return;
+    onRead?.(voyages);
     const { moment, wording } = present();
     const pieces = feedInPieces(voyages, moment, wording);
     for (let sliceBegan = performance.now(); !isStopped;) {
@@ -91,6 +107,7 @@ export function createFeedKeeper({ logbook, present, onRead, publish, onFailure 
     },
     stop() {
       isStopped = true;
+      stopForgetting();
       endPause();
     },
   };

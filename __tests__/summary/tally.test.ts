@@ -132,6 +132,15 @@ it('tells the history, with one row for a ship however it was spelt', () => {
   expect(history.lines.map(({ name }) => name)).toEqual(['', 'AIDA']);
 });
 
+it('gives the longest cruise its whole length where another overlaps it', () => {
+  const long = sailing('2020-03-01', ['miami', 'sea', 'sea', 'sea', 'miami']);
+  const overlapping = sailing('2020-03-03', ['miami', 'sea', 'sea', 'miami']);
+  expect(historyOf(tallyLogbook([long, overlapping], LATER)).longest).toMatchObject({
+    voyage: long,
+    length: 4,
+  });
+});
+
 describe('for any logbook at any moment', () => {
   const holds = (check) => fc.assert(fc.property(anyLogbook, anyMoment, check), { numRuns: 150 });
 

@@ -27,7 +27,7 @@ export function CruisingHistory({ history }: { history: History }): ReactElement
         <ListRow
           icon="straighten"
           title={longest.name}
-          detail={`${t('insights.longest')} · ${t('common.nights', { count: history.longest.nights })}`}
+          detail={`${t('insights.longest')} · ${t('common.nights', { count: history.longest.length })}`}
           onPress={() => navigation.navigate('Cruise', { cruiseId: longest.id })}
         />
         {mostVisited && (

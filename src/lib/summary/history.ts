@@ -40,7 +40,7 @@ export function historyOf({ sailed, visitedPorts }: Tally): History | null {
   const revisited = visitedPorts.filter(({ visits }) => visits.length > 1);
   return {
     first,
-    longest: maxBy(sailed, ({ nights }) => nights) ?? first,
+    longest: maxBy(sailed, ({ length }) => length) ?? first,
     mostVisited: maxBy(revisited, ({ visits }) => visits.length) ?? null,
     lines: nightsBy(sailed, 'cruiseLine'),
     ships: nightsBy(sailed, 'ship'),

@@ -1,3 +1,4 @@
+import { daysBetween } from '../time/days';
 import type { Moment } from '../time/zones';
 import { scheduleOf } from '../voyage/schedule';
 import type { Voyage } from '../voyage/voyage';
@@ -24,6 +25,8 @@ export interface YearTally {
 export interface Sailed {
   voyage: Voyage;
   nights: number;
+  /** Its own nights so far, with any that an overlapping cruise adds instead. */
+  length: number;
 }
 
 /** Ports and countries that are not yet counted, in the order in which they will be reached. */
@@ -84,7 +87,11 @@ export function tallyLogbook(voyages: readonly Voyage[], moment: Moment): Tally 
     }
   }
   const nights = nightsAboard(stretches);
-  const sailed = stretches.map(({ voyage }) => ({ voyage, nights: nights.byVoyage.get(voyage)! }));
+  const sailed = stretches.map(({ voyage, until }) => ({
+    voyage,
+    nights: nights.byVoyage.get(voyage)!,
+    length: daysBetween(voyage.cruise.startDate, until),
+  }));
 
   const visits = visitsOf(voyages, moment.now);
   const visitsThatAre = (wanted: Visit['standing']): Visit[] =>

@@ -159,13 +159,14 @@ Feb 7, 2027  Auckland, New Zealand  Depart 6:00 PM
 Feb 8, 2027  At Sea
 Feb 9, 2027  At Sea
 Feb 10, 2027  Apia, Samoa  8:00 AM  5:00 PM
+Feb 10, 2027  Cross International Date Line
 Feb 10, 2027  Pago Pago, American Samoa  8:00 AM  5:00 PM
 Feb 11, 2027  At Sea
-Feb 12, 2027  At Sea
-Feb 13, 2027  Papeete, Tahiti  Arrive 8:00 AM`,
+Feb 12, 2027  Papeete, Tahiti  8:00 AM  Overnight
+Feb 13, 2027  Papeete, Tahiti  Disembark`,
     });
     await tap(page, 'Extract', 'Save');
-    await expectFigures(page, { 'Days to go': 18, Ports: 4, 'Sea days': 4, Countries: 4 });
+    await expectFigures(page, { 'Days to go': 18, Ports: 4, 'Sea days': 3, Countries: 4 });
 
     // It is still the day before at home.
     await laterAt(page, '2027-02-07T10:00:00+13:00');
@@ -190,7 +191,7 @@ Feb 13, 2027  Papeete, Tahiti  Arrive 8:00 AM`,
     await laterAt(page, '2027-02-13T23:00:00-10:00');
     await expectAboard(page, /Day 7 of 7. Papeete/);
     await laterAt(page, '2027-02-14T00:30:00-10:00', '/insights');
-    await expectFigures(page, { 'Nights aboard': 6, 'Sea days': 4, Ports: 4, Countries: 4 });
+    await expectFigures(page, { 'Nights aboard': 6, 'Sea days': 3, Ports: 4, Countries: 4 });
 
     await tab(page, 'Settings').click();
     const backup = await exported(page, /^Export ZIP/);
@@ -217,7 +218,8 @@ Stateroom 214
 12 June 2027  Basel  Depart 19:00
 13 June 2027  Speyer  07:00  12:00
 13 June 2027  Rüdesheim  18:00  23:30
-14 June 2027  Koblenz  08:00  12:00
+14 June 2027  Scenic cruising: Middle Rhine
+14 June 2027  Koblenz  10:00  12:00
 14 June 2027  Cologne  19:00  03:00
 15 June 2027  Kinderdijk  13:00  17:00
 16 June 2027  Amsterdam  Arrive 06:00`,
@@ -277,5 +279,6 @@ test('ten cruises from memory add up', async ({ page }) => {
   }
   await tab(page, 'Insights').click();
   await expectFigures(page, { Cruises: 10, 'Nights aboard': 33, 'Sea days': 3, Ports: 11, Countries: 8 });
+  await expect(text(page, 'Longest cruise · 10 nights')).toBeVisible();
   await expect(text(page, 'Most visited port · 4 visits')).toBeVisible();
 });

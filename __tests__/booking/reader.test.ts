@@ -93,6 +93,28 @@ test('a range of days is several days at sea, or one stay', () => {
 });
 
 test.each([
+  ['Cross International Date Line', []],
+  ['Überquerung der Datumsgrenze', []],
+  ['Scenic cruising: Upolu coast', []],
+  ['Quxwick Landing', ['02-10 Quxwick Landing >']],
+])('keeps both calls of a date around the row %j, and makes no sea day of it', (row, between) => {
+  const text = `Ship: Iona\n8 Feb 2027 Suva 18:00\n9 Feb 2027 At sea\n10 Feb 2027 Apia 08:00 17:00\n10 Feb 2027 ${row}\n10 Feb 2027 Pago Pago 08:00 17:00`;
+  expect(readBooking(text).stops.map(brief).slice(1)).toEqual([
+    '02-09 sea >',
+    '02-10 Apia 08:00>10T17:00',
+    ...between,
+    '02-10 Pago Pago 08:00>10T17:00',
+  ]);
+});
+
+test('a night in the last port ends the cruise on the morning after', () => {
+  const text =
+    'Ship: Iona\n12 June 2027 Kiel 18:00\n13 June 2027 At sea\n14 June 2027 Oslo 08:00 Overnight\n15 June 2027 Oslo Disembark';
+  const { endDate, stops } = readBooking(text);
+  expect([endDate, brief(stops.at(-1))]).toEqual(['2027-06-15', '06-14 Oslo 08:00>']);
+});
+
+test.each([
   '5.–12. März 2027',
   'vom 05.03. bis 12.03.27',
   'March 5-12, 2027',

@@ -1,12 +1,14 @@
 import { maxBy } from 'es-toolkit/array';
 
-import { dayFromNumber, shiftWallTime, wallTime } from '../../time/days';
+import { type Day, dayFromNumber, shiftWallTime, wallTime } from '../../time/days';
 import type { BookedStop } from '../booking';
 import type { Row } from './rows';
 import { nameParts } from './tokens';
 
 export interface Itinerary {
   stops: BookedStop[];
+  /** A last stay may run past its stop's day with no time of departure. */
+  lastDay: Day | null;
   /** How much it looks like one, for choosing among readings of the same text. */
   weight: number;
 }
@@ -23,8 +25,10 @@ function stepCost(before: Row, row: Row, adjacent: boolean): number {
   const days = row.day - before.day;
   const lines = row.line - Math.max(before.line, before.times.at(-1)?.line ?? 0, before.place.line);
   if (days < 0 || days > MAX_GAP_DAYS) return Infinity;
-  if (days === 0 && !(adjacent && lines <= 2 && (weightOf(before) > 1 || before.place === row.place)))
-    return Infinity;
+  // An unknown name is no reason to drop the timed call after it, unless it merely follows a stray date.
+  const isTimedAfterRow = weightOf(row) > 2 && before.place.line === before.line && lines === 1;
+  const isFurtherCall = weightOf(before) > 1 || before.place === row.place || isTimedAfterRow;
+  if (days === 0 && !(adjacent && lines <= 2 && isFurtherCall)) return Infinity;
   return Math.max(0, lines - 2) * 0.15 + (adjacent ? 0 : 0.2) + (days - 1) * 0.05;
 }
 
@@ -91,5 +95,12 @@ export function itineraryOf(rows: Row[]): Itinerary {
     weight += repeats ? Math.max(0, weightOf(row) - weightOf(before)) : weightOf(row);
     if (before) weight -= stepCost(before, row, true);
   }
-  return { stops, weight };
+  // A scenic morning before a call makes no sea day.
+  const portDays = new Set(stops.filter(({ kind }) => kind === 'port').map(({ dayDate }) => dayDate));
+  const lastRow = run.at(-1);
+  return {
+    stops: stops.filter(({ kind, dayDate }) => kind === 'port' || !portDays.has(dayDate)),
+    lastDay: lastRow ? dayFromNumber(lastRow.day) : null,
+    weight,
+  };
 }

@@ -34,7 +34,7 @@ export const DEPARTS =
 export const EMBARKS = 'embark~|einschiff~|boarding';
 export const DISEMBARKS = 'disembark~|debark~|ausschiff~';
 export const AT_SEA =
-  'at sea|sea ?days?|cruising|scenic|transit|crossing|~passage|~seetage?|auf (?:hoher )?see|flusstag|panoramafahrt';
+  'at sea|sea ?days?|cruising|scenic|transit|crossing|~passage|~seetage?|auf (?:hoher )?see|flusstag|panoramafahrt|date ?line|datumsgrenze|equator|äquator~';
 
 /** Getting to the ship and home again. */
 export const TRAVEL = 'flights?|fly|flying|airlines?|air|~flug|~flüge|hotel~|parking|parkplatz|bahn|train';

@@ -7,7 +7,10 @@ import { appLogbook } from '../../src/services/logbook/appLogbook';
 import { renderApp, storedRecords } from '../support/renderApp';
 import { westernMed } from '../support/westernMed';
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string | RegExp) {
+  // Not returned: a handler that opens a sheet settles only once the sheet is closed.
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

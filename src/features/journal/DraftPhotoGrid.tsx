@@ -32,7 +32,7 @@ export function DraftPhotoGrid({ photos, picking, leftOut, add, move, remove }: 
     if (isWaiting(photo)) {
       return (
         <View key={photo.id} style={[styles.waiting, { width: size, height: size }]}>
-          <ActivityIndicator color={palette.primary} aria-label={t('photos.adding')} />
+          <ActivityIndicator color={palette.primary} accessible accessibilityLabel={t('photos.adding')} />
         </View>
       );
     }

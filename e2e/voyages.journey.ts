@@ -112,7 +112,13 @@ Sa 15.05.2027 Palma de Mallorca an 05:00`,
     await tap(page, /^Rundreise/, /^Ajaccio/, 'Weitere Aktionen');
     await choose(page, 'Als ausgefallen markieren');
     await expect(text(page, /^Dieser Stopp ist ausgefallen/)).toBeVisible();
-    await goTo(page, '/');
+    await expect(text(page, /^(Liegezeit|Zum Kalender hinzufügen)$/)).toHaveCount(0);
+    // The browser's Back takes an open menu along.
+    await tap(page, 'Weitere Aktionen');
+    await expect(sheet(page)).toBeVisible();
+    await page.goBack();
+    await expect(sheet(page)).toBeHidden();
+    await tap(page, 'Zurück');
     await expectAboard(page, /Tag 5 von 8. Auf See.*Danach: Barcelona/);
     await tab(page, 'Statistik').click();
     await expectFigures(page, { 'Nächte an Bord': 4, Seetage: 0, Häfen: 3, Länder: 2 });
@@ -134,13 +140,20 @@ Sa 15.05.2027 Palma de Mallorca an 05:00`,
     await expectFigures(page, { Kreuzfahrten: 1, 'Nächte an Bord': 7, Seetage: 2, Häfen: 4, Länder: 2 });
   });
 
-  test('Save stays whole on a small phone with large text', async ({ page }) => {
+  test('Save and the menu stay whole on a small phone with large text and a long name', async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await openApp(page, { at: '/edit/cruise', textScale: 1.5 });
-    await fill(page, { Name: 'Kurz', Schiff: 'Iona', Startdatum: '2027-06-01', Nächte: '2' });
+    await fill(page, {
+      Name: 'Donaudampfschifffahrtsgesellschaftsjubiläum',
+      Schiff: 'Iona',
+      Startdatum: '2027-06-01',
+      Nächte: '2',
+    });
     await tap(page, 'Speichern');
     await page.getByRole('heading', { name: 'Reiseverlauf' }).waitFor();
     await expect(button(page, 'Speichern')).toBeInViewport({ ratio: 1 });
+    await tap(page, 'Schließen');
+    await expect(button(page, 'Weitere Aktionen')).toBeInViewport({ ratio: 1 });
   });
 });
 
@@ -184,7 +197,12 @@ Feb 13, 2027  Papeete, Tahiti  Disembark`,
       await expect(text(page, 'Entry saved')).toBeVisible();
       if (port !== 'Apia') continue;
       await laterAt(page, '2027-02-10T10:00:00Z', '/widgets');
-      await expect(page.getByLabel(/Day 4 of 7. At sea.*Next: Pago Pago/).first()).toBeVisible();
+      await expect(
+        page
+          .getByLabel(/Day 4 of 7. At sea.*Next: Pago Pago/)
+          .filter({ visible: true })
+          .first(),
+      ).toBeVisible();
     }
 
     // At home the last day is over, but not in Papeete.

@@ -107,11 +107,15 @@ test.each([
   ]);
 });
 
-test('a night in the last port ends the cruise on the morning after', () => {
+test('a night in the last port ends the cruise there on the morning after', () => {
   const text =
     'Ship: Iona\n12 June 2027 Kiel 18:00\n13 June 2027 At sea\n14 June 2027 Oslo 08:00 Overnight\n15 June 2027 Oslo Disembark';
   const { endDate, stops } = readBooking(text);
-  expect([endDate, brief(stops.at(-1))]).toEqual(['2027-06-15', '06-14 Oslo 08:00>']);
+  expect([endDate, ...stops.slice(-2).map(brief)]).toEqual([
+    '2027-06-15',
+    '06-14 Oslo 08:00>',
+    '06-15 Oslo >',
+  ]);
 });
 
 test.each([

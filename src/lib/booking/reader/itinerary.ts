@@ -1,14 +1,12 @@
 import { maxBy } from 'es-toolkit/array';
 
-import { type Day, dayFromNumber, shiftWallTime, wallTime } from '../../time/days';
+import { dayFromNumber, shiftWallTime, wallTime } from '../../time/days';
 import type { BookedStop } from '../booking';
 import type { Row } from './rows';
 import { nameParts } from './tokens';
 
 export interface Itinerary {
   stops: BookedStop[];
-  /** A last stay may run past its stop's day with no time of departure. */
-  lastDay: Day | null;
   /** How much it looks like one, for choosing among readings of the same text. */
   weight: number;
 }
@@ -88,7 +86,11 @@ export function itineraryOf(rows: Row[]): Itinerary {
     const stop = stopOf(row, before, run[index + 1]);
     if (last && staysOn(before, row, last, stop)) {
       if (stop.departure && stop.departure >= (last.arrival ?? '')) last.departure = stop.departure;
-      else if (before?.day !== row.day) last.departure = null;
+      else if (before?.day !== row.day) {
+        last.departure = null;
+        // Only a departure carries a stop past midnight, so without one the last day needs its own.
+        if (!samePort(row, run[index + 1])) stops.push({ ...stop, arrival: null });
+      }
     } else stops.push(stop);
     // Each day and each name counts once, so that no reading wins by repeating itself.
     const repeats = before && (before.day === row.day || before.place === row.place);
@@ -97,10 +99,8 @@ export function itineraryOf(rows: Row[]): Itinerary {
   }
   // A scenic morning before a call makes no sea day.
   const portDays = new Set(stops.filter(({ kind }) => kind === 'port').map(({ dayDate }) => dayDate));
-  const lastRow = run.at(-1);
   return {
     stops: stops.filter(({ kind, dayDate }) => kind === 'port' || !portDays.has(dayDate)),
-    lastDay: lastRow ? dayFromNumber(lastRow.day) : null,
     weight,
   };
 }

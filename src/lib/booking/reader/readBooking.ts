@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 
 import { dayOf, daysBetween } from '../../time/days';
-import { type Booking, bookingSchema } from '../booking';
+import { type BookedStop, type Booking, bookingSchema } from '../booking';
 import { type Mention, findDates } from './dates';
 import { findCabin, findCruiseLine, findShip } from './facts';
 import { type Itinerary, itineraryOf } from './itinerary';
@@ -23,8 +23,6 @@ const CRUISE = words('cruises?|~kreuzfahrt~|voyage|sail~');
 const HOTEL = words('hotel~|parking|parkplatz');
 const FERRY = words('ferry|ferries|~fähre|fähr~|vehicle|fahrzeug');
 
-const NO_ITINERARY: Itinerary = { stops: [], lastDay: null, weight: 0 };
-
 /** Embarkation and disembarkation alone are no itinerary. */
 function isItinerary({ stops, weight }: Itinerary): boolean {
   const [first, second] = stops;
@@ -35,14 +33,10 @@ function isItinerary({ stops, weight }: Itinerary): boolean {
 }
 
 /** Stated dates may take in flights, and an itinerary may lack its first or last days. */
-function settle(
-  { stops, lastDay: lastRowDay }: Itinerary,
-  { start, end }: Span,
-  nights: number | null,
-): Span {
+function settle(stops: BookedStop[], { start, end }: Span, nights: number | null): Span {
   const [first, last] = [stops[0], stops.at(-1)];
-  if (!first || !last || !lastRowDay) return { start, end };
-  const lastDay = last.departure ? dayOf(last.departure) : lastRowDay;
+  if (!first || !last) return { start, end };
+  const lastDay = dayOf(last.departure ?? last.dayDate);
   const isUnderWay = first.kind === 'sea' || first.arrival !== null;
   const begins =
     start && isUnderWay && start < first.dayDate && daysBetween(start, first.dayDate) < 7
@@ -61,20 +55,20 @@ function readDates(page: Page, mentions: Mention[]): Span & Itinerary {
   const tokens = findTokens(page, mentions);
   const readings = markerSets(page, dates, stated.start).flatMap((markers) =>
     layouts.map((layout) => {
-      const reading = itineraryOf(findRows(page, tokens, markers, layout));
+      const { stops, weight } = itineraryOf(findRows(page, tokens, markers, layout));
       // Any date-first list reads almost as well with each place moved on a day.
-      return layout === 'placeFirst' ? { ...reading, weight: reading.weight - 1.7 } : reading;
+      return { stops, weight: layout === 'placeFirst' ? weight - 1.7 : weight };
     }),
   );
-  const best = maxBy(readings.filter(isItinerary), ({ weight }) => weight) ?? NO_ITINERARY;
-  const { start, end } = settle(best, stated, nights);
+  const { stops = [], weight = 0 } = maxBy(readings.filter(isItinerary), (reading) => reading.weight) ?? {};
+  const { start, end } = settle(stops, stated, nights);
   const length = start && end ? daysBetween(start, end) : Infinity;
   const agreements =
     dates.length +
     dates.filter((date) => fitsWeekday(date, date.day)).length +
     Number(length === nights) +
     Number(length < 28);
-  return { ...best, start, end, weight: best.weight + agreements };
+  return { start, end, stops, weight: weight + agreements };
 }
 
 /** Reads a confirmation in English or German by rule. Null where the text is no cruise booking. */

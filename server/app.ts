@@ -1,4 +1,4 @@
-import { type Context, Hono } from 'hono';
+import { type Context, Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import * as z from 'zod';
@@ -19,6 +19,20 @@ const requestSchema = z.object({ text: z.string().regex(/\S/) });
 function tooLong(context: Context): Response {
   return context.json({ error: `The text may have ${MAX_BOOKING_LENGTH} characters at most.` }, 413);
 }
+
+const limitWhileReading = bodyLimit({
+  maxSize: MAX_BODY_BYTES,
+  onError(context) {
+    // A body that was read in part blocks its connection, and the client's next request would fail there.
+    context.header('Connection', 'close');
+    return tooLong(context);
+  },
+});
+
+const limitBody: MiddlewareHandler = async (context, next) =>
+  Number(context.req.header('Content-Length')) > MAX_BODY_BYTES
+    ? tooLong(context)
+    : limitWhileReading(context, next);
 
 function answer(context: Context, booking: Booking | null): Response {
   return booking ? context.json(booking) : context.json({ error: 'No cruise was found in the text.' }, 422);
@@ -52,7 +66,7 @@ export function createExtractApp(environment: Environment = process.env): Hono {
       .post(
         '/extract',
         rateLimit(settings.EXTRACT_RATE_LIMIT, settings.EXTRACT_BEHIND_PROXY),
-        bodyLimit({ maxSize: MAX_BODY_BYTES, onError: tooLong }),
+        limitBody,
         async (context) => {
           context.header('Cache-Control', 'no-store');
           const text = requestSchema.safeParse(await context.req.json().catch(() => null)).data?.text;

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, request } from 'node:http';
+import { Agent, createServer, request } from 'node:http';
 
 import { createExtractApp } from '../../server/app';
 import { startExtractServer } from '../../server/start';
@@ -73,6 +73,21 @@ test('20,000 characters pass and more get 413', async () => {
   expect((await send(`{"text":"${'\\ud83d\\udea2'.repeat(20_000)}"}`)).status).toBe(422);
   expect((await post('a'.repeat(20_001))).status).toBe(413);
   expect((await post('a'.repeat(300_000))).status).toBe(413);
+});
+
+test('a huge body costs the next request on its connection nothing', async () => {
+  const { url } = await start();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  closers.push(() => agent.destroy());
+  async function statusOf(text) {
+    const [response] = await once(
+      request(url, { method: 'POST', agent }).end(JSON.stringify({ text })),
+      'response',
+    );
+    await response.toArray();
+    return response.statusCode;
+  }
+  expect([await statusOf('a'.repeat(3_000_000)), await statusOf(text)]).toEqual([413, 200]);
 });
 
 test('a client that hangs up midway leaves no log and no harm', async () => {

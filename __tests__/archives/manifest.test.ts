@@ -19,14 +19,7 @@ function read(edit: Edit) {
   return readManifest(Buffer.from(JSON.stringify(manifest)));
 }
 
-function refusal(attempt: () => unknown) {
-  try {
-    attempt();
-  } catch (error) {
-    return explain(error);
-  }
-  return 'accepted';
-}
+const refusal = (reading: Promise<unknown>) => reading.then(() => 'accepted', explain);
 
 const entry = (fields: object) => ({ id: 'e1', dayDate: '2027-05-17', time: '09:30', ...fields });
 const expense = (fields: object) => ({
@@ -56,14 +49,14 @@ it('imports the smallest manifest as it stands', async () => {
   });
 });
 
-it('reads the same with a byte order mark and CRLF', () => {
+it('reads the same with a byte order mark and CRLF', async () => {
   const windows = Buffer.from(`\ufeff${MINIMAL.replaceAll('\n', '\r\n')}`);
-  expect(readManifest(windows)).toEqual(readManifest(Buffer.from(MINIMAL)));
+  expect(await readManifest(windows)).toEqual(await readManifest(Buffer.from(MINIMAL)));
 });
 
 describe('a hand-written manifest', () => {
-  it('may leave out lists, and say nothing with null or an empty text', () => {
-    const { contents } = read((cruise, manifest) => {
+  it('may leave out lists, and say nothing with null or an empty text', async () => {
+    const { contents } = await read((cruise, manifest) => {
       for (const list of ['excursions', 'journal', 'expenses']) delete cruise[list];
       delete manifest.ports;
       Object.assign(cruise, {
@@ -99,33 +92,33 @@ describe('a hand-written manifest', () => {
     ['21:30:15', '2027-05-17T21:30'],
     ['2027-05-17T09:30:00+02:00', '2027-05-17T09:30'],
     ['2027-05-16T22:30:00.000Z', '2027-05-17T00:30'],
-  ])('may give an entry in Naples the time %s', (time, stored) => {
-    const { contents } = read((cruise) => (cruise.journal = [entry({ stopId: NAPLES, time })]));
+  ])('may give an entry in Naples the time %s', async (time, stored) => {
+    const { contents } = await read((cruise) => (cruise.journal = [entry({ stopId: NAPLES, time })]));
     expect(contents.entry[0]).toMatchObject({ time: stored, timezone: 'Europe/Rome', mood: 3, text: '' });
   });
 
-  it("gives an entry with no port the ship's zone, and keeps its clock", () => {
+  it("gives an entry with no port the ship's zone, and keeps its clock", async () => {
     const journal = [entry({ stopId: SEA, dayDate: undefined, time: '2027-05-16T23:30:00Z' })];
-    expect(read((cruise) => (cruise.journal = journal)).contents.entry[0]).toMatchObject({
+    expect((await read((cruise) => (cruise.journal = journal))).contents.entry[0]).toMatchObject({
       dayDate: '2027-05-16',
       time: '2027-05-16T23:30',
       timezone: 'Europe/Rome',
     });
-    const portless = read((cruise) => Object.assign(cruise, { stops: [], journal: [entry({})] }));
+    const portless = await read((cruise) => Object.assign(cruise, { stops: [], journal: [entry({})] }));
     expect(portless.contents.entry[0].timezone).toBe('UTC');
   });
 
-  it('puts a bare departure that is earlier than the arrival on the next day', () => {
+  it('puts a bare departure that is earlier than the arrival on the next day', async () => {
     const times = { arrival: '14:00', departure: '01:00', allAboard: '23:30' };
-    expect(read((cruise) => Object.assign(cruise.stops[1], times)).contents.stop[1]).toMatchObject({
+    expect((await read((cruise) => Object.assign(cruise.stops[1], times))).contents.stop[1]).toMatchObject({
       arrival: '2027-05-17T14:00',
       departure: '2027-05-18T01:00',
       allAboard: '2027-05-17T23:30',
     });
   });
 
-  it("may write amounts as numbers, and an excursion's cost in the budget's currency", () => {
-    const { contents } = read((cruise) =>
+  it("may write amounts as numbers, and an excursion's cost in the budget's currency", async () => {
+    const { contents } = await read((cruise) =>
       Object.assign(cruise, {
         budgetAmount: 1000,
         budgetCurrency: 'GBP',
@@ -141,9 +134,9 @@ describe('a hand-written manifest', () => {
     });
   });
 
-  it('leaves out what has a deletedAt, and treats its children as a deletion does', () => {
+  it('leaves out what has a deletedAt, and treats its children as a deletion does', async () => {
     const deletedAt = '2027-06-01T00:00:00Z';
-    const { contents } = read((cruise, manifest) => {
+    const { contents } = await read((cruise, manifest) => {
       manifest.cruises.push({ id: 'gone', deletedAt });
       Object.assign(cruise, { deletedAt: null, journal: [entry({ stopId: NAPLES })], photos: [photo({})] });
       cruise.stops[1].deletedAt = deletedAt;
@@ -156,7 +149,7 @@ describe('a hand-written manifest', () => {
     });
   });
 
-  it("takes a known port from the catalogue, and makes an unknown one the user's own", () => {
+  it("takes a known port from the catalogue, and makes an unknown one the user's own", async () => {
     const own = {
       id: 'XXCOV',
       name: 'Quiet Cove',
@@ -165,7 +158,7 @@ describe('a hand-written manifest', () => {
       lon: 25,
       timezone: 'Europe/Athens',
     };
-    const { contents } = read((cruise, manifest) => {
+    const { contents } = await read((cruise, manifest) => {
       manifest.ports = [{ id: 'ITNAP', timezone: 'Asia/Tokyo' }, own];
       Object.assign(cruise.stops[0], { kind: 'port', portId: own.id, arrival: '2027-05-16T05:00Z' });
     });
@@ -173,9 +166,17 @@ describe('a hand-written manifest', () => {
     expect(contents.stop[0].arrival).toBe('2027-05-16T08:00');
   });
 
-  it('never makes a sample, or a path of a photo’s name', () => {
+  it.each(['own:cove', 'GR COV', 'osm/4711', 'Århus.1', 4711])('may call a port %j', async (id) => {
+    const { contents } = await read((cruise, manifest) => {
+      manifest.ports.push({ ...manifest.ports[0], id, name: 'Cove' });
+      cruise.stops[1].portId = id;
+    });
+    expect(contents.port).toMatchObject([{ id: contents.stop[1].portId, name: 'Cove' }]);
+  });
+
+  it('never makes a sample, or a path of a photo’s name', async () => {
     const photos = [photo({ localUri: '../../logbook.db' })];
-    const { contents } = read((cruise) => Object.assign(cruise, { isSample: true, photos }));
+    const { contents } = await read((cruise) => Object.assign(cruise, { isSample: true, photos }));
     expect([contents.cruise[0].isSample, contents.photo[0].localUri]).toEqual([false, 'photos/p1.jpg']);
   });
 });
@@ -215,12 +216,20 @@ it.each<[string, Edit]>([
     (_, m) => Object.assign(m, { formatVersion: 2, cruises: 'anything' }),
   ],
   ['its manifest names no formatVersion', (_, m) => delete m.formatVersion],
-])('refuses with: %s', (message, edit) => {
-  expect(refusal(() => read(edit))).toContain(message);
+])('refuses with: %s', async (message, edit) => {
+  expect(await refusal(read(edit))).toContain(message);
 });
 
-it('names broken JSON and a wrong encoding', () => {
-  expect(refusal(() => readManifest(Buffer.from(MINIMAL.slice(0, 200))))).toContain("isn't valid JSON");
+it('names broken JSON and a wrong encoding', async () => {
+  expect(await refusal(readManifest(Buffer.from(MINIMAL.slice(0, 200))))).toContain("isn't valid JSON");
   const latin1 = Buffer.from(MINIMAL.replace('Western', 'Östliches'), 'latin1');
-  expect(refusal(() => readManifest(latin1))).toContain("isn't saved as UTF-8");
+  expect(await refusal(readManifest(latin1))).toContain("isn't saved as UTF-8");
+});
+
+it('pauses between cruises, so that a lifetime does not freeze the screen', async () => {
+  const [cruise] = JSON.parse(MINIMAL).cruises;
+  const cruises = ['a', 'b', 'c'].map((id) => ({ ...cruise, id, stops: [] }));
+  const pause = jest.fn();
+  await readManifest(Buffer.from(JSON.stringify({ formatVersion: 1, cruises })), pause);
+  expect(pause).toHaveBeenCalledTimes(2);
 });

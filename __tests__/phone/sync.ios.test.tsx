@@ -61,6 +61,19 @@ it('syncs with iCloud once switched on: after changes, on foreground and on reco
   await press('Use this account');
   await screen.findByText('Up to date');
 
+  const damaged = `records.ports.${'0'.repeat(64)}.json`;
+  server.set(damaged, new Uint8Array(1));
+  mockSystem.refresh();
+  await mockSystem.native.read(damaged);
+  mockSystem.download();
+  await comeToFront();
+  await press('Repair');
+  await screen.findByText('Remove damaged files?');
+  await press('Repair');
+  await screen.findByText('Waiting for iCloud');
+  await press('Sync now');
+  await screen.findByText('Up to date');
+
   fireEvent.press(toggle);
   await waitFor(() => expect(screen.queryByText('Up to date')).not.toBeOnTheScreen());
 });

@@ -18,7 +18,7 @@ const weighted = (weights: Record<string, number>) =>
 
 const step = fc.record({
   who: fc.nat(2),
-  act: weighted({ sync: 12, rewrite: 6, add: 6, remove: 5, edit: 3, move: 2, restore: 1, wipe: 1 }),
+  act: weighted({ sync: 12, rewrite: 6, note: 4, add: 6, remove: 5, edit: 3, move: 2, restore: 1, wipe: 1 }),
   type: weighted({ entry: 3, photo: 2, stop: 2, cruise: 1, excursion: 1, expense: 1, port: 1 }),
   pick: fc.noBias(fc.nat(999)),
   clockError: fc.constantFrom(0, 0, 0, 0, -3 * MINUTE, 5 * MINUTE, -YEAR, YEAR),
@@ -122,7 +122,11 @@ async function play(steps: Step[]) {
         await write(who, { put: Object.fromEntries(others) }, 'import');
     } else if (!cruise || (act === 'add' && type === 'cruise')) await put(newCruise());
     else if (act === 'rewrite' && entry) await put({ entry: [{ ...entry, text: words() }] });
-    else if (act === 'remove' && record) {
+    else if (act === 'note') {
+      const [noted, of] =
+        pick % 2 && all.excursion.length ? [one(all.excursion), 'excursion'] : [cruise, 'cruise'];
+      await put({ [of]: [{ ...noted, notes: `${noted.notes}\n${words()}` }] });
+    } else if (act === 'remove' && record) {
       const inUse = type === 'port' && all.stop.some(({ portId }) => portId === record.id);
       if (!inUse) await write(who, { remove: { [type]: [record.id] } });
     } else if (act === 'edit' && record) {
@@ -275,6 +279,14 @@ it(
           );
         });
         expect(lost).toEqual([]);
+
+        const lostNotes = edits.filter(({ type, id, cruiseId, record }) => {
+          if (!record.notes || deletions.some((deletion) => [id, cruiseId].includes(deletion.id)))
+            return false;
+          const lines = final[type].find((each) => each.id === id)?.notes.split('\n');
+          return lines && record.notes.split('\n').some((line) => line && !lines.includes(line));
+        });
+        expect(lostNotes).toEqual([]);
 
         const everDeleted = (photo) =>
           deletions.some(({ id }) => [photo.id, photo.ownerId, photo.cruiseId].includes(id));

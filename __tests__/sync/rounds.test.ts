@@ -1,5 +1,5 @@
 import { photoFileName, recordsFileName } from '../../src/lib/sync/fileNames';
-import { acceptAccount } from '../../src/services/sync/syncRound';
+import { acceptAccount, syncRound } from '../../src/services/sync/syncRound';
 import { aCruise, aPhoto, aSeaDay, anEntry } from '../support/records';
 import { IN_STEP, bytesOf, device, lisbon, memoryCloud, sha256, syncAll, twoDevices } from './devices';
 
@@ -103,9 +103,9 @@ describe('a cloud that fails', () => {
   });
 
   it.each([
-    ['is cut short', (text: string) => text.slice(0, -9), 'damaged'],
-    ['holds an invalid record', (text: string) => text.replace('"mood":3', '"mood":9'), 'damaged'],
-    ['holds an orphan', (text: string) => text.replace(/"ownerId":"/, '"ownerId":"x'), 'damaged'],
+    ['is cut short', (text: string) => text.slice(0, -9), 'unreadable'],
+    ['holds an invalid record', (text: string) => text.replace('"mood":3', '"mood":9'), 'unreadable'],
+    ['holds an orphan', (text: string) => text.replace(/"ownerId":"/, '"ownerId":"x'), 'unreadable'],
     ['comes from a newer release', () => '{"formatVersion":2}', 'newer'],
   ])('names a file that %s, leaves it alone and syncs the rest', async (_, spoil, fault) => {
     const { phone, tablet, cloud, cruise, stop, entry } = await twoDevices();
@@ -119,6 +119,7 @@ describe('a cloud that fails', () => {
     await phone.sync();
     expect((await tablet.sync()).faults).toMatchObject([{ key: `sync.faults.${fault}` }]);
     expect((await tablet.contents()).entry).toMatchObject([{ text: 'Still syncs' }]);
+    await syncRound({ ...tablet.parts, removesDamaged: true });
     expect(cloud.files.has(name)).toBe(true);
   });
 
@@ -130,7 +131,7 @@ describe('a cloud that fails', () => {
     await stranger.sync();
     await phone.write('10:00', { put: { cruise: [sound] } });
     await phone.sync();
-    expect((await tablet.sync()).faults).toMatchObject([{ key: 'sync.faults.damaged' }]);
+    expect((await tablet.sync()).faults).toMatchObject([{ key: 'sync.faults.unreadable' }]);
     expect(await tablet.contents()).toMatchObject({ cruise: [{}, {}], stop: [{ cruiseId: stop.cruiseId }] });
   });
 
@@ -143,6 +144,20 @@ describe('a cloud that fails', () => {
     const fresh = await device(cloud);
     expect((await fresh.sync()).faults).toMatchObject([{ key: 'sync.faults.damaged' }]);
     expect(fresh.files.stored.size).toBe(1);
+  });
+
+  it.each(['.json', '.jpg'])('gets a damaged %s file again once the user asks for a repair', async (end) => {
+    const { phone, cloud } = await twoDevices();
+    const name = [...cloud.files.keys()].find((each) => each.endsWith(end))!;
+    cloud.files.set(name, bytesOf('noise'));
+    const fresh = await device(cloud);
+    await syncAll(fresh, phone);
+    expect((await fresh.sync()).faults).toMatchObject([{ key: 'sync.faults.damaged' }]);
+
+    await syncRound({ ...fresh.parts, removesDamaged: true });
+    await syncAll(fresh, phone);
+    expect(await fresh.sync()).toEqual(IN_STEP);
+    expect(await fresh.contents()).toEqual(await phone.contents());
   });
 
   it('has a photo that nobody holds counted as missing, until it turns up', async () => {

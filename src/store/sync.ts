@@ -10,12 +10,24 @@ import { usePreferences } from './preferences';
 
 export const useSyncStatus = create<SyncStatus>(() => ({ state: 'off' }));
 
+let repairAsked = false;
+
 export const syncRunner = createSyncRunner(
-  (shouldStop) =>
-    syncRound(
-      { logbook: appLogbook(), cloud: platformCloud!, digest: sha256, newId, clock: Date.now },
+  (shouldStop) => {
+    const removesDamaged = repairAsked;
+    repairAsked = false;
+    return syncRound(
+      {
+        logbook: appLogbook(),
+        cloud: platformCloud!,
+        digest: sha256,
+        newId,
+        clock: Date.now,
+        removesDamaged,
+      },
       shouldStop,
-    ),
+    );
+  },
   (status) => useSyncStatus.setState(status, true),
   platformCloud?.listsLate,
 );
@@ -29,6 +41,12 @@ export async function turnSyncOn(): Promise<void> {
 
 export function turnSyncOff(): void {
   usePreferences.setState({ syncEnabled: false });
+}
+
+/** The next round, and no other, removes the damaged files that it meets. */
+export function repairCloud(): void {
+  repairAsked = true;
+  syncRunner.request();
 }
 
 export async function syncWithNewAccount(): Promise<void> {

@@ -6,7 +6,7 @@ import { Fault, isDiskFull } from '../../lib/fault';
 import type { CloudService } from '../../services/sync/cloud';
 import type { SyncStatus } from '../../services/sync/syncRunner';
 import { useWording } from '../../store/device';
-import { syncRunner, syncWithNewAccount, turnSyncOn, useSyncStatus } from '../../store/sync';
+import { repairCloud, syncRunner, syncWithNewAccount, turnSyncOn, useSyncStatus } from '../../store/sync';
 import { gap } from '../../theme/metrics';
 import { ActionButton } from '../../ui/ActionButton';
 import type { IconName } from '../../ui/Icon';
@@ -36,6 +36,12 @@ function detailOf(status: SyncStatus, { provider, signIn }: CloudService, { t, e
   return isDiskFull(error) ? t('sync.details.diskFull') : t('sync.details.failed', { detail: String(error) });
 }
 
+function isRepairable(status: SyncStatus): boolean {
+  return (
+    status.state === 'failed' && status.error instanceof Fault && status.error.key === 'sync.faults.damaged'
+  );
+}
+
 export function SyncStatusRow({ cloud }: { cloud: CloudService }): ReactElement {
   const wording = useWording();
   const { t } = wording;
@@ -48,12 +54,18 @@ export function SyncStatusRow({ cloud }: { cloud: CloudService }): ReactElement 
     if (await askToConfirm({ ...question, action: t('sync.useAccount') })) await attempt(syncWithNewAccount);
   }
 
-  const action =
-    state === 'accountChanged'
-      ? { label: t('sync.useAccount'), onPress: switchAccount }
-      : state === 'noAccount' && cloud.signIn
-        ? { label: t('sync.signIn'), onPress: () => attempt(turnSyncOn) }
-        : { label: t('sync.now'), onPress: () => syncRunner.request(), disabled: state === 'offline' };
+  async function repair(): Promise<void> {
+    const question = { title: t('sync.repairQuestion'), message: t('sync.repairMessage', names) };
+    if (await askToConfirm({ ...question, action: t('sync.repair'), destructive: true })) repairCloud();
+  }
+
+  function nextStep(): { label: string; onPress: () => unknown; disabled?: boolean } {
+    if (state === 'accountChanged') return { label: t('sync.useAccount'), onPress: switchAccount };
+    if (state === 'noAccount' && cloud.signIn)
+      return { label: t('sync.signIn'), onPress: () => attempt(turnSyncOn) };
+    if (isRepairable(status)) return { label: t('sync.repair'), onPress: repair };
+    return { label: t('sync.now'), onPress: () => syncRunner.request(), disabled: state === 'offline' };
+  }
 
   return (
     <>
@@ -65,7 +77,7 @@ export function SyncStatusRow({ cloud }: { cloud: CloudService }): ReactElement 
           detail={detailOf(status, cloud, wording)}
         />
       </View>
-      <ActionButton look="outlined" busy={state === 'syncing'} style={styles.action} {...action} />
+      <ActionButton look="outlined" busy={state === 'syncing'} style={styles.action} {...nextStep()} />
     </>
   );
 }

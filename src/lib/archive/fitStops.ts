@@ -1,5 +1,6 @@
 import type { RecordFields } from '../records/types';
-import { type WallTime, clampDay, daysBetween, shiftWallTime } from '../time/days';
+import { clampDay, daysBetween } from '../time/days';
+import { moveStop } from '../voyage/moveDates';
 import type { Contents } from './contents';
 
 type Stop = RecordFields<'stop'>;
@@ -13,15 +14,6 @@ export function withinCruiseDates(stops: readonly Stop[], cruises: Contents['cru
   return stops.map((stop) => {
     const cruise = cruiseById.get(stop.cruiseId);
     const dayDate = cruise ? clampDay(stop.dayDate, cruise.startDate, cruise.endDate) : stop.dayDate;
-    if (dayDate === stop.dayDate) return stop;
-    const moved = (time: WallTime | null): WallTime | null =>
-      time && shiftWallTime(time, daysBetween(stop.dayDate, dayDate));
-    return {
-      ...stop,
-      dayDate,
-      arrival: moved(stop.arrival),
-      departure: moved(stop.departure),
-      allAboard: moved(stop.allAboard),
-    };
+    return dayDate === stop.dayDate ? stop : moveStop(stop, daysBetween(stop.dayDate, dayDate));
   });
 }

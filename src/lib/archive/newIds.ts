@@ -1,5 +1,6 @@
+import { referencesOf } from '../records/links';
 import { recordTypes } from '../records/types';
-import { type Contents, mapContents, referencesOf } from './contents';
+import { type Contents, mapContents } from './contents';
 
 /** A copy under new ids. Ports keep theirs, so that a place stays one place. */
 export function withNewIds(contents: Contents, newId: () => string): Contents {

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 
+import { referencesOf } from '../records/links';
 import { type RecordType, recordTypes } from '../records/types';
-import { type AnyRecord, type Contents, contentsFrom, referencesOf, splitByCruise } from './contents';
+import { type AnyRecord, type Contents, contentsFrom, splitByCruise } from './contents';
 import type { PartCapacity } from './limits';
 
 interface Item {

@@ -1,11 +1,12 @@
+import { referencesOf } from '../records/links';
 import { photoPath } from '../records/photoPaths';
 import type { Port, RecordFields } from '../records/types';
 import type { Day } from '../time/days';
 import { type Zone, isKnownZone } from '../time/zones';
-import { type AnyRecord, type Contents, contentsFrom, referencesOf } from './contents';
+import { type AnyRecord, type Contents, contentsFrom } from './contents';
 import { type Place, type Written, fieldFault, listAt, shortened } from './fieldFaults';
 import { type ChildType, MANIFEST_NAME, childTypes, cruiseLists } from './manifest';
-import { readRecord } from './readRecord';
+import { asPortId, readRecord } from './readRecord';
 import { asStamp, asWallTime, entryTimes, stopTimes } from './writtenTimes';
 
 /** What the cruises of one manifest share while it is read. */
@@ -36,8 +37,10 @@ function derivedFields(type: ChildType, written: Written, index: number, soFar: 
   const stop = soFar.stops.get(String(written.stopId ?? written.ownerId));
   const portZone = soFar.zoneOf(stop?.portId);
   switch (type) {
-    case 'stop':
-      return { order: written.order ?? index, ...stopTimes(written, soFar.zoneOf(written.portId)) };
+    case 'stop': {
+      const portId = asPortId(written.portId);
+      return { portId, order: written.order ?? index, ...stopTimes(written, soFar.zoneOf(portId)) };
+    }
     case 'excursion':
       return {
         startTime: asWallTime(written.startTime, stop?.dayDate, portZone),

@@ -3,11 +3,11 @@ import { isEqual } from 'es-toolkit/predicate';
 import { Fault } from '../fault';
 import { cataloguePort } from '../ports/catalogue';
 import type { Port } from '../records/types';
-import { type AnyRecord, contentsFrom } from './contents';
+import { type AnyRecord, type Contents, contentsFrom } from './contents';
 import { type Place, type Written, fieldFault, isWritten, listAt } from './fieldFaults';
 import { FORMAT_VERSION, MANIFEST_NAME, type Manifest, type ManifestHead, headSchema } from './manifest';
 import { type Reading, readCruise } from './readCruise';
-import { readRecord, refuseStrayLists } from './readRecord';
+import { asPortId, readRecord, refuseStrayLists } from './readRecord';
 
 const TOP: Place = { within: MANIFEST_NAME, path: '' };
 
@@ -37,7 +37,7 @@ function readOwnPorts(written: Written): Map<string, Port> {
   const ports = new Map<string, Port>();
   for (const [row, place] of listAt(TOP, written, 'ports')) {
     if (row.deletedAt || cataloguePort(String(row.id))) continue;
-    const port = readRecord('port', row, place);
+    const port = readRecord('port', row, place, { id: asPortId(row.id) });
     if (ports.has(port.id) && !isEqual(port, ports.get(port.id))) {
       throw fieldFault(place, 'id', port.id, 'repeatedId');
     }
@@ -46,8 +46,8 @@ function readOwnPorts(written: Written): Map<string, Port> {
   return ports;
 }
 
-/** Checks all of a manifest, so that what it returns can be stored as it is. */
-export function readManifest(bytes: Uint8Array): Manifest {
+/** Checks all of a manifest, so that what it returns can be stored as it is. `pause` comes between cruises. */
+export async function readManifest(bytes: Uint8Array, pause?: () => Promise<void>): Promise<Manifest> {
   const written = parse(bytes);
   if (!isWritten(written) || !['number', 'string'].includes(typeof written.formatVersion)) {
     throw new Fault('files.faults.foreignManifest');
@@ -63,9 +63,11 @@ export function readManifest(bytes: Uint8Array): Manifest {
     usedIds: new Set(),
     photoNames: new Map(),
   };
-  const cruises = listAt(TOP, written, 'cruises')
-    .filter(([cruise]) => !cruise.deletedAt)
-    .map(([cruise, place]) => readCruise(cruise, place, reading));
+  const cruises: Contents[] = [];
+  for (const [cruise, place] of listAt(TOP, written, 'cruises')) {
+    if (cruises.length) await pause?.();
+    if (!cruise.deletedAt) cruises.push(readCruise(cruise, place, reading));
+  }
   if (head.kind === 'cruise' && cruises.length !== 1) {
     throw new Fault('files.faults.notOneCruise', { count: cruises.length });
   }

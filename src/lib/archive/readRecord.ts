@@ -24,6 +24,13 @@ function inFieldsType(value: unknown, field: z.core.$ZodType): unknown {
   return value;
 }
 
+/** Another catalogue's port ids may hold any character. Each becomes the same own id in every file. */
+export function asPortId(id: unknown): unknown {
+  return typeof id === 'string'
+    ? id.replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt(0).toString(16)}_`)
+    : id;
+}
+
 /** Unknown fields are passed over, but a list in the wrong place would be lost without a word. */
 export function refuseStrayLists(written: Written, place: Place): void {
   for (const list of Object.values(cruiseLists)) {

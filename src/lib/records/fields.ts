@@ -10,7 +10,10 @@ export const MAX_PROSE_LENGTH = 100_000;
 export const FIRST_DAY = '1900-01-01';
 export const LAST_DAY = '2199-12-31';
 
-const text = z.string('faults.required').overwrite((value) => value.replaceAll('\0', ''));
+/** Drops what SQLite would not give back as it was: NUL, and the half of an emoji that a cut leaves. */
+const text = z
+  .string('faults.required')
+  .overwrite((value) => value.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1'));
 
 export const idField = z.string('faults.id').regex(/^[\w-]{1,64}$/, 'faults.id');
 export const lineField = text.trim().max(MAX_LINE_LENGTH, 'faults.lineTooLong');

@@ -1,6 +1,6 @@
 import type { RecordType } from './types';
 
-export interface RecordLink {
+interface RecordLink {
   child: RecordType;
   field: string;
   parent: RecordType;
@@ -23,3 +23,20 @@ export const recordLinks: readonly RecordLink[] = [
   { child: 'expense', field: 'stopId', parent: 'stop', onDelete: 'unlink' },
   { child: 'expense', field: 'excursionId', parent: 'excursion', onDelete: 'unlink' },
 ];
+
+interface Reference extends RecordLink {
+  parentId: string;
+}
+
+const OWNER_TYPES: Partial<Record<RecordType, string>> = { stop: 'stop', entry: 'journal' };
+
+/** The records that this one points at. Ports are not among them: a stop's port may be the catalogue's. */
+export function referencesOf(type: RecordType, record: object): Reference[] {
+  const fields = record as Record<string, unknown>;
+  return recordLinks.flatMap((link) => {
+    const parentId = fields[link.field];
+    const applies =
+      link.child === type && (link.field !== 'ownerId' || fields.ownerType === OWNER_TYPES[link.parent]);
+    return applies && typeof parentId === 'string' ? [{ ...link, parentId }] : [];
+  });
+}

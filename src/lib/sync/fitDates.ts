@@ -1,5 +1,6 @@
 import { MAX_CRUISE_NIGHTS } from '../records/schemas';
-import { type Day, clampDay, daysBetween, shiftWallTime } from '../time/days';
+import { type Day, clampDay, daysBetween } from '../time/days';
+import { moveStop } from '../voyage/moveDates';
 import { type Living, type Version, repaired } from './versions';
 
 type Span = [first: Day, last: Day];
@@ -11,12 +12,7 @@ function widened(span: Span, days: readonly Day[]): Span {
 }
 
 function movedTo(stop: Living<'stop'>, dayDate: Day): Version {
-  const days = daysBetween(stop.fields.dayDate, dayDate);
-  const times = (['arrival', 'departure', 'allAboard'] as const).map((name) => {
-    const time = stop.fields[name];
-    return [name, time && shiftWallTime(time, days)];
-  });
-  return repaired(stop, { dayDate, ...Object.fromEntries(times) });
+  return repaired(stop, moveStop(stop.fields, daysBetween(stop.fields.dayDate, dayDate)));
 }
 
 /**

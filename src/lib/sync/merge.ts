@@ -1,12 +1,14 @@
 import { groupBy } from 'es-toolkit/array';
 
-import { mergeTexts, settledIn } from './entryTexts';
 import { fitDates } from './fitDates';
+import { mergeTexts, settledIn } from './texts';
 import {
+  TEXT_FIELDS,
   type Version,
   type Versions,
   isLiving,
   isSameVersion,
+  justAfter,
   keyOf,
   latestFirst,
   livingOf,
@@ -22,7 +24,7 @@ type Rivals = Record<string, Version[]>;
 function bringBack(key: string, state: Versions, rivals: Rivals): void {
   const [tombstone, last] = [state.get(key), rivals[key]?.find(isLiving)];
   if (!tombstone || tombstone.fields || !last) return;
-  state.set(key, { ...last, stamp: new Date(Date.parse(tombstone.stamp) + 1).toISOString(), repairs: 0 });
+  state.set(key, { ...last, stamp: justAfter(tombstone.stamp), repairs: 0 });
 }
 
 /** Writing done after a cruise's deletion brings it back. Its tombstone stands for all that it held. */
@@ -58,13 +60,13 @@ function unlinkFromDeleted(state: Versions): void {
 
 function settleTexts(state: Versions, rivals: Rivals): Version[] {
   return [...state].flatMap(([key, version]) => {
-    if (version.type !== 'entry') return [];
+    if (!TEXT_FIELDS[version.type]) return [];
     if (!isLiving(version)) {
       state.set(key, { ...version, settled: settledIn(rivals[key]!) });
       return [];
     }
-    const { entry, secondEntries } = mergeTexts(version, rivals[key]!);
-    state.set(key, entry);
+    const { merged, secondEntries } = mergeTexts(version, rivals[key]!);
+    state.set(key, merged);
     return secondEntries;
   });
 }

@@ -87,5 +87,5 @@ export function decodeRecordsFile(bytes: Uint8Array, shelf: Shelf): RecordsFile 
     if (error instanceof Fault && error.key === 'sync.faults.newer') throw error;
     cause = error;
   }
-  throw new Fault('sync.faults.damaged', {}, { cause });
+  throw new Fault('sync.faults.unreadable', {}, { cause });
 }

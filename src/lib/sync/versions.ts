@@ -1,10 +1,17 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import { recordLinks } from '../records/links';
+import { referencesOf } from '../records/links';
 import { recordSchemas } from '../records/schemas';
 import type { RecordFields, RecordType, Stamp } from '../records/types';
 
-/** Tells one wording of an entry from every other. */
+/** The free text of each record type that has one. A conflict loses none of it. */
+export const TEXT_FIELDS: Partial<Record<RecordType, string>> = {
+  entry: 'text',
+  cruise: 'notes',
+  excursion: 'notes',
+};
+
+/** Tells one wording of a text from every other. */
 export interface TextRevision {
   id: string;
   /** Of the text alone, which shows whether a save changed it. */
@@ -17,7 +24,7 @@ export interface History {
   /** How often a merge mended this version. A repair outranks what it mends, but no later edit. */
   repairs?: number;
   revision?: TextRevision;
-  /** Ids of an entry's revisions that were rewritten, deleted or kept as a second entry. Sorted. */
+  /** Ids of the text's revisions that were rewritten, deleted or kept from a conflict. Sorted. */
   settled?: string[];
 }
 
@@ -61,9 +68,13 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
-// An entry's text is left out, since it has an order of its own.
+export function justAfter(stamp: Stamp): Stamp {
+  return new Date(Date.parse(stamp) + 1).toISOString();
+}
+
+// The text is left out, since it has an order of its own.
 function tieBreaker({ type, fields }: Version): string {
-  const names = Object.keys(recordSchemas[type].shape).filter((name) => name !== 'text');
+  const names = Object.keys(recordSchemas[type].shape).filter((name) => name !== TEXT_FIELDS[type]);
   return JSON.stringify(names.map((name) => fields?.[name]));
 }
 
@@ -90,15 +101,11 @@ interface Parent {
 
 /** The records that a version refers to, apart from a stop's port. */
 export function parentsOf({ type, fields }: Version): Parent[] {
-  const otherOwner = fields?.ownerType === 'stop' ? 'entry' : 'stop';
-  return recordLinks
-    .filter(({ child, field }) => child === type && fields?.[field])
-    .filter(({ field, parent }) => field !== 'ownerId' || parent !== otherOwner)
-    .map(({ field, parent, onDelete }) => ({
-      key: keyOf({ type: parent, id: fields![field] as string }),
-      field,
-      owns: onDelete === 'delete',
-    }));
+  return referencesOf(type, fields ?? {}).map(({ field, parent, parentId, onDelete }) => ({
+    key: keyOf({ type: parent, id: parentId }),
+    field,
+    owns: onDelete === 'delete',
+  }));
 }
 
 export function portIdsOf(versions: Iterable<Version>): string[] {

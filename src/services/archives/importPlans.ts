@@ -5,9 +5,10 @@ import { withNewIds } from '../../lib/archive/newIds';
 import { Fault } from '../../lib/fault';
 import { photoPath } from '../../lib/records/photoPaths';
 import { type RecordType, cruiseIdOf, recordTypes } from '../../lib/records/types';
-import { type Database, selectValues } from '../db/database';
-import { selectByIds, selectRecords, tableOf } from '../db/records';
+import type { Database } from '../db/database';
+import { selectByIds, selectRecords } from '../db/records';
 import type { Change } from '../logbook/change';
+import { selectStoredIds } from '../logbook/storedIds';
 import type { PendingImport } from './openImport';
 
 interface StagedImport extends PendingImport {
@@ -31,23 +32,12 @@ function withFiles(contents: Contents, files: StagedImport['staged'], newId: () 
   return { ...contents, photo };
 }
 
-/** The cruise of each stored record, by id. */
-async function storedIds(db: Database, type: RecordType): Promise<Map<string, string | null>> {
-  const cruise = type === 'port' ? 'NULL' : type === 'cruise' ? 'id' : 'cruiseId';
-  const rows = await selectValues<string>(
-    db,
-    `SELECT id || ' ' || ifnull(${cruise}, '') AS value FROM ${tableOf[type]}`,
-  );
-  return new Map(
-    rows.map((row) => {
-      const [id = '', cruiseId] = row.split(' ');
-      return [id, cruiseId || null];
-    }),
-  );
+async function storedIds(db: Database, type: RecordType): Promise<string[]> {
+  return (await selectStoredIds(db, type)).map(({ recordId }) => recordId);
 }
 
 async function newPorts(db: Database, ports: Contents['port']): Promise<Contents['port']> {
-  const stored = await storedIds(db, 'port');
+  const stored = new Set(await storedIds(db, 'port'));
   return ports.filter(({ id }) => !stored.has(id));
 }
 
@@ -60,7 +50,8 @@ async function absentRecords(db: Database, contents: Contents): Promise<Contents
   const alive = new Map<string, string>();
   for (const type of recordTypes) {
     if (type === 'port') continue;
-    for (const [id, cruiseId] of await storedIds(db, type)) alive.set(id, `${type} ${cruiseId}`);
+    for (const { recordId, cruiseId } of await selectStoredIds(db, type))
+      alive.set(recordId, `${type} ${cruiseId}`);
   }
   const port = await newPorts(db, contents.port);
   return mapContents(contents, (records, type) =>
@@ -96,7 +87,7 @@ const replace: Plan = async (db, { contents, staged, newId }) => {
   const remove: Partial<Record<RecordType, string[]>> = {};
   for (const type of recordTypes) {
     const incoming = new Set(contents[type].map(({ id }) => id));
-    remove[type] = [...(await storedIds(db, type)).keys()].filter((id) => !incoming.has(id));
+    remove[type] = (await storedIds(db, type)).filter((id) => !incoming.has(id));
   }
   return { put: withFiles(contents, new Map([...staged, ...kept]), newId), remove };
 };

@@ -1,24 +1,14 @@
-import { delay } from 'es-toolkit/promise';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import { Fault, isDiskFull } from '../../lib/fault';
+import { breathe } from '../device/breathe';
 import { newId } from '../device/ids';
 import type { FileInProgress, IncomingFile } from './fileTransfer';
 
-const BUSY_MS = 50;
 /** Where iOS puts the copies that it makes for the app, which the app must clear away. */
 const SYSTEM_COPY = /^file:.*\/(Documents\/Inbox|Caches\/DocumentPicker)\/[^/]+$/;
-
-let lastBreath = 0;
-
-/** File handles are synchronous, so without a pause neither progress nor Cancel would get a turn. */
-async function breathe(): Promise<void> {
-  if (Math.abs(Date.now() - lastBreath) < BUSY_MS) return;
-  await delay(0);
-  lastBreath = Date.now();
-}
 
 /** A folder in the cache, which no backup includes. */
 export function transitFolder(...names: string[]): Directory {

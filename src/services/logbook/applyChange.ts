@@ -14,6 +14,7 @@ import {
 import type { Instant } from '../../lib/time/zones';
 import { type Database, LIST, selectValues } from '../db/database';
 import { selectByIds, upsertRecords } from '../db/records';
+import { breathe } from '../device/breathe';
 import type { Change, ChangeOrigin, Touched } from './change';
 import { claimPhotoFiles, loosenPhotoFiles } from './loosePhotos';
 import { bury, findRemovals, unbury } from './removals';
@@ -23,7 +24,10 @@ export interface Applied {
   touched: Touched[];
   /** Files of photos that were deleted or replaced. */
   loosenedFiles: string[];
+  anyDeleted: boolean;
 }
+
+const RECORDS_PER_BREATH = 500;
 
 type Batch = { type: RecordType; records: RecordFields<RecordType>[] };
 
@@ -43,7 +47,11 @@ function idsOf(touched: readonly Touched[], type: RecordType): string[] {
 async function checkedBatches(db: Database, put: RecordInputs, origin: ChangeOrigin): Promise<Batch[]> {
   const batches: Batch[] = [];
   for (const type of recordTypes) {
-    let records = (put[type] ?? []).map((input) => requireValid(type, input));
+    let records: RecordFields<RecordType>[] = [];
+    for (const input of put[type] ?? []) {
+      records.push(requireValid(type, input));
+      if (records.length % RECORDS_PER_BREATH === 0) await breathe();
+    }
     if (origin === 'user') {
       const stored = await selectByIds(db, type, idsOf(touchedBy(type, records), type));
       const before = new Map(stored.map(({ updatedAt: _, ...fields }) => [fields.id, fields]));
@@ -87,6 +95,7 @@ async function erase(
 ): Promise<void> {
   applied.loosenedFiles = applied.loosenedFiles.concat(await loosenPhotoFiles(db, idsOf(gone, 'photo')));
   await bury(db, gone);
+  applied.anyDeleted = true;
   applied.touched = applied.touched.concat(gone);
 }
 
@@ -131,7 +140,7 @@ export async function applyChange(
   origin: ChangeOrigin,
   now: Instant,
 ): Promise<Applied> {
-  const applied: Applied = { touched: [], loosenedFiles: [] };
+  const applied: Applied = { touched: [], loosenedFiles: [], anyDeleted: false };
   await storeReceived(db, change, applied);
 
   const batches = await checkedBatches(db, change.put ?? {}, origin);

@@ -1,4 +1,5 @@
 import { isSamePlace } from '../../lib/itinerary/ownPort';
+import { cataloguePort } from '../../lib/ports/catalogue';
 import type { Port } from '../../lib/records/types';
 import { type Database, selectValues } from '../db/database';
 import { selectRecords } from '../db/records';
@@ -13,7 +14,8 @@ export interface KnownPorts {
 export async function readKnownPorts(db: Database): Promise<KnownPorts> {
   const visited = 'SELECT DISTINCT portId AS value FROM stops WHERE portId IS NOT NULL';
   return {
-    ownPorts: await selectRecords(db, 'port'),
+    // A later catalogue can take over an imported port's id, and then its row counts.
+    ownPorts: (await selectRecords(db, 'port')).filter(({ id }) => !cataloguePort(id)),
     visitedIds: new Set(await selectValues<string>(db, visited)),
   };
 }

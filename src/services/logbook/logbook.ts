@@ -58,8 +58,14 @@ export async function createLogbook({ db, files, clock }: LogbookParts): Promise
     }
   }
 
+  /** Until SQLite's log is emptied, it and the file keep the pages as they were before a deletion. */
+  async function emptyLog(): Promise<void> {
+    // If there is no room now, the next deletion tries again.
+    await read(() => db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
+  }
+
   async function write(change: Change | ChangePlan, origin: ChangeOrigin = 'user'): Promise<void> {
-    const { touched, loosenedFiles } = await read(() =>
+    const { touched, loosenedFiles, anyDeleted } = await read(() =>
       inTransaction(db, async () =>
         applyChange(db, typeof change === 'function' ? await change(db) : change, origin, clock()),
       ),
@@ -82,6 +88,7 @@ export async function createLogbook({ db, files, clock }: LogbookParts): Promise
       }
     }
     const cleared = discardPhotoFiles(loosenedFiles);
+    if (anyDeleted) void cleared.then(emptyLog);
     // A whole cruise's photos go in the background, so that the tap answers at once.
     if (loosenedFiles.length <= FILES_PER_TURN) await cleared;
   }

@@ -8,17 +8,16 @@ import {
   type Tombstone,
   recordTypes,
 } from '../../lib/records/types';
-import { type Database, LIST, selectValues } from '../db/database';
+import { type Database, LIST } from '../db/database';
 import { selectRecords, tableOf } from '../db/records';
 import type { Touched } from './change';
+import { selectStoredIds } from './storedIds';
 
 export interface Removals {
   removed: Touched[];
   /** Survivors, with their references to removed records cleared. */
   unlinked: { type: RecordType; records: Stored<RecordType>[] }[];
 }
-
-const CRUISE_COLUMN: Partial<Record<RecordType, string>> = { port: 'NULL', cruise: 'id' };
 
 /** Follows a deletion down to all that goes with it. Ids that are not stored are passed over. */
 export async function findRemovals(db: Database, asked: RecordIds): Promise<Removals> {
@@ -39,12 +38,7 @@ export async function findRemovals(db: Database, asked: RecordIds): Promise<Remo
     const doomed = matching('delete');
     if (asked[type]?.length) doomed.push(['id', asked[type]]);
     if (doomed.length) {
-      const [clause, params] = where(doomed);
-      const sql = `SELECT id || ' ' || ifnull(${CRUISE_COLUMN[type] ?? 'cruiseId'}, '') AS value FROM ${tableOf[type]}`;
-      const found = (await selectValues<string>(db, `${sql} ${clause}`, params)).map((row): Touched => {
-        const [recordId = '', cruiseId] = row.split(' ');
-        return { recordType: type, recordId, cruiseId: cruiseId || null };
-      });
+      const found = await selectStoredIds(db, type, ...where(doomed));
       if (found.length) gone.set(type, new Set(found.map(({ recordId }) => recordId)));
       removals.removed = removals.removed.concat(found);
     }

@@ -1,10 +1,10 @@
 import { partition } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { revised } from '../../lib/sync/entryTexts';
 import type { Shelf } from '../../lib/sync/fileNames';
 import { merge } from '../../lib/sync/merge';
 import { type Held, type KnownFile, type News, standingsAfter, tagged } from '../../lib/sync/shelfFiles';
+import { type TextDigest, reviseJoinedNotes, revised } from '../../lib/sync/texts';
 import { type Version, type Versions, keyOf, livingOf } from '../../lib/sync/versions';
 import type { Database } from '../db/database';
 import type { Change } from '../logbook/change';
@@ -44,15 +44,9 @@ function concernsPhotos({ type, fields }: Version): boolean {
 }
 
 /** Turns what was written here into a version that no cloud file holds yet. */
-async function sealed({ digest }: SyncParts, held: Held): Promise<Held> {
+async function sealed(held: Held, digestOf: TextDigest): Promise<Held> {
   if (!held.pending) return held;
-  const version = { ...held.version, repairs: 0 };
-  const digestOf = (text: string): Promise<string> => digest(new TextEncoder().encode(text));
-  return {
-    ...held,
-    changeTag: null,
-    version: version.type === 'entry' ? await revised(version, digestOf) : version,
-  };
+  return { ...held, changeTag: null, version: await revised({ ...held.version, repairs: 0 }, digestOf) };
 }
 
 /** Photos that came back after this device cleared their files are sent again, so that others offer the files. */
@@ -78,14 +72,16 @@ async function planMerge(
   shelf: Shelf,
   news: News,
 ): Promise<[Change, MergedShelf]> {
+  const digestOf: TextDigest = (text) => parts.digest(new TextEncoder().encode(text));
   const incoming = news.arrivals.flatMap(({ records }) => records);
   const stored = await readShelf(db, shelf, incoming);
   const cruiseBefore = cruiseAmong(stored);
   const [implied, others] = partition(stored, (each) => wentWith(cruiseBefore, each));
-  const own = await Promise.all(others.map((each) => sealed(parts, each)));
+  const own = await Promise.all(others.map((each) => sealed(each, digestOf)));
   const before = new Map(own.map((each) => [keyOf(each.version), each]));
 
   const state = merge([...versionsOf(own), ...incoming], shelf === null ? await readOwnPortsInUse(db) : []);
+  await reviseJoinedNotes(state, digestOf);
   const files = standingsAfter(await readKnownFiles(db, shelf), news, own, state, parts.clock());
   const held = await askingForPhotos(db, tagged(shelf, state, before, news, files));
   const changed = held.filter((each) => !isEqual(each, before.get(keyOf(each.version))));

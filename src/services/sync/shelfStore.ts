@@ -6,7 +6,8 @@ import { type History, type Version, historyOf, keyOf, portIdsOf } from '../../l
 import { type Database, LIST, type SqlValue, selectObjects, selectValues } from '../db/database';
 import { selectRecords } from '../db/records';
 
-type StateRow = Pick<Version, 'type' | 'id'> & {
+type Key = Pick<Version, 'type' | 'id'>;
+type StateRow = Key & {
   pending: number;
   changeTag: string | null;
   history: History | null;
@@ -15,7 +16,7 @@ type StateRow = Pick<Version, 'type' | 'id'> & {
 const KEY_PAIRS = "'type', recordType, 'id', recordId";
 const KEYS = '(recordType, recordId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
-function keysOf(versions: readonly Version[]): string {
+function keysOf(versions: readonly Key[]): string {
   return JSON.stringify(versions.map(({ type, id }) => [type, id]));
 }
 
@@ -95,8 +96,12 @@ export async function saveStates(db: Database, shelf: Shelf, held: readonly Held
   );
 }
 
-/** Leaves `pending` alone, so that an edit made during the upload is sent next. */
-export async function tagSent(db: Database, versions: readonly Version[], fileName: string): Promise<void> {
+/** Null has the versions sent again. `pending` is left alone, so that an edit made during the upload is sent next. */
+export async function setChangeTag(
+  db: Database,
+  versions: readonly Key[],
+  fileName: string | null,
+): Promise<void> {
   await db.runAsync(`UPDATE sync_state SET changeTag = ? WHERE ${KEYS}`, [fileName, keysOf(versions)]);
 }
 

@@ -4,6 +4,7 @@ import { type Database, selectValues } from '../db/database';
 import { selectRecords } from '../db/records';
 import type { CloudFile } from './cloud';
 import { noteClearedPhotos, readPhotosDue, setPhotosDue } from './ledger';
+import { setChangeTag } from './shelfStore';
 import { type Round, carryingOn, confirmStored, download, isFull } from './transfers';
 
 /** Those of the photos that a tombstone has deleted, their own or their cruise's, once it was sent. */
@@ -17,10 +18,14 @@ function deletedAmong(db: Database, cruiseId: string, photoIds: readonly string[
   );
 }
 
-async function fetchPhoto(round: Round, { localUri }: Photo, copies: CloudFile[]): Promise<boolean> {
+async function fetchPhoto(round: Round, { id, localUri }: Photo, copies: CloudFile[]): Promise<boolean> {
   const { logbook } = round;
   const bytes = await download(round, copies);
-  if (!bytes) return false;
+  if (!bytes) {
+    // Other devices offer a photo's file when they receive its record.
+    if (round.removesDamaged) await logbook.read((db) => setChangeTag(db, [{ type: 'photo', id }], null));
+    return false;
+  }
   // The photo may have been deleted during the download, and then its file must not stay.
   await logbook.expectPhotoFiles([localUri]);
   await logbook.files.write(localUri, bytes);

@@ -9,7 +9,7 @@ import { inTransaction } from '../db/database';
 import type { CloudFile } from './cloud';
 import { forgetFiles, readKnownFiles, readUnsentShelves, saveKnownFiles } from './ledger';
 import { mergeShelf } from './mergeShelf';
-import { tagSent } from './shelfStore';
+import { setChangeTag } from './shelfStore';
 import { type Round, carryingOn, confirmStored, download, isFull } from './transfers';
 
 /** One shelf as the cloud lists it and as this device knows it. */
@@ -57,7 +57,7 @@ async function receive(round: Round, view: ShelfView): Promise<void> {
   const { held, files } = await mergeShelf(round, view.shelf, { arrivals, vanished }).catch(
     (cause: unknown) => {
       // The write path refused the records, as when a file reuses another cruise's ids.
-      throw cause instanceof Fault ? new Fault('sync.faults.damaged', {}, { cause }) : cause;
+      throw cause instanceof Fault ? new Fault('sync.faults.unreadable', {}, { cause }) : cause;
     },
   );
   view.known = files;
@@ -87,7 +87,7 @@ async function send(round: Round, view: ShelfView): Promise<void> {
     ];
     await round.logbook.read((db) =>
       inTransaction(db, async () => {
-        await tagSent(db, versions, name);
+        await setChangeTag(db, versions, name);
         await saveKnownFiles(db, shelf, view.known);
       }),
     );

@@ -11,6 +11,8 @@ export interface SyncParts {
   digest(bytes: Uint8Array): Promise<string>;
   newId(): string;
   clock(): Instant;
+  /** Only at the user's word, since a fault of this device would make every file look damaged. */
+  removesDamaged?: boolean;
 }
 
 /** What a round has met so far. */
@@ -33,8 +35,10 @@ function isNoRoom(error: unknown): error is Obstacle {
   return error instanceof Obstacle && error.state === 'full';
 }
 
+const BAD_FILES = ['sync.faults.damaged', 'sync.faults.unreadable', 'sync.faults.newer'];
+
 function isBadFile(error: unknown): error is Fault {
-  return error instanceof Fault && ['sync.faults.damaged', 'sync.faults.newer'].includes(error.key);
+  return error instanceof Fault && BAD_FILES.includes(error.key);
 }
 
 /** One bad file or a full cloud must not keep everything else from syncing. */
@@ -68,7 +72,11 @@ export async function download(round: Round, copies: readonly CloudFile[]): Prom
     if (!bytes) awaited = true;
     else if ((await round.digest(bytes)) === digestIn(copy.name)) return bytes;
   }
-  if (!awaited) throw new Fault('sync.faults.damaged');
+  if (!awaited) {
+    if (!round.removesDamaged) throw new Fault('sync.faults.damaged');
+    // A device that holds what the file held then misses it, and sends it again.
+    for (const copy of copies) await round.cloud.remove(copy);
+  }
   round.outcome.waiting = true;
   return null;
 }

@@ -4,12 +4,14 @@ import { checkRecord } from '../../src/lib/records/check';
 import { photoPath } from '../../src/lib/records/photoPaths';
 import { type RecordType, recordTypes } from '../../src/lib/records/types';
 import { shiftDay } from '../../src/lib/time/days';
+import { selectValues } from '../../src/services/db/database';
 import type { Cloud } from '../../src/services/sync/cloud';
 import { aCall, aCruise, aPhoto, aSeaDay, anEntry, anExcursion, anExpense } from '../support/records';
-import { allRecords } from '../support/testLogbook';
+import { allRecords, testLogbook } from '../support/testLogbook';
 import { type Device, device, memoryCloud } from './devices';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 200);
+const START = Date.parse('2027-05-01T12:00Z');
 const MINUTE = 60_000;
 const YEAR = 365 * 24 * 60 * MINUTE;
 
@@ -64,9 +66,30 @@ interface Deed {
   text?: string;
 }
 
+const opened = new Map<string, Awaited<ReturnType<typeof testLogbook>>>();
+
+/** Every run empties the same four databases, since new ones would have to prepare each statement again. */
+function emptyDevice(cloud: Cloud, name: string) {
+  return device(cloud, name, async () => {
+    const base = opened.get(name) ?? (await testLogbook());
+    opened.set(name, base);
+    const tables = await selectValues(
+      base.db,
+      "SELECT name AS value FROM sqlite_schema WHERE type = 'table'",
+    );
+    await base.db.execAsync(
+      `BEGIN; ${tables.map((table) => `DELETE FROM ${table};`).join('')}
+       INSERT INTO last_stamp VALUES ('1970-01-01T00:00:00.000Z'); COMMIT`,
+    );
+    base.files.stored.clear();
+    base.clock.now = START;
+    return base;
+  });
+}
+
 async function play(steps: Step[]) {
   const cloud = memoryCloud();
-  const devices = await Promise.all(['a', 'b', 'c'].map((name) => device(cloud, name)));
+  const devices = await Promise.all(['a', 'b', 'c'].map((name) => emptyDevice(cloud, name)));
   const deeds: Deed[] = [];
   const rewritten = new Set<string>();
   let serial = 0;
@@ -179,10 +202,9 @@ async function play(steps: Step[]) {
   await write(devices[0], { put: first });
   for (const each of devices) await each.sync();
 
-  const start = devices[0].clock.now;
   for (const [index, next] of steps.entries()) {
     const who = devices[next.who];
-    who.clock.now = start + (index + 1) * MINUTE + next.clockError;
+    who.clock.now = START + (index + 1) * MINUTE + next.clockError;
     if (next.act === 'wipe') {
       if (next.pick % 4 === 0) cloud.files.clear();
     } else if (next.act !== 'sync') await act(who, next);
@@ -202,7 +224,7 @@ async function play(steps: Step[]) {
     for (const each of devices) expect((await each.sync()).faults).toEqual([]);
     if (cloud.requests.every(({ kind }) => kind === 'list')) quiet++;
   }
-  const newcomer = await device(cloud, 'd');
+  const newcomer = await emptyDevice(cloud, 'd');
   await newcomer.sync();
   return { cloud, devices: [...devices, newcomer], deeds, rewritten };
 }
@@ -305,10 +327,9 @@ it(
                 !rewritten.has(edit.record.text))),
         );
         expect(leftBehind).toEqual([]);
-        for (const { db, files, logbook } of devices) {
+        for (const { files, logbook } of devices) {
           const held = (await allRecords(logbook)).photo.map(({ localUri }) => localUri);
           expect([...files.stored.keys()].filter((path) => !held.includes(path))).toEqual([]);
-          db.close();
         }
       }),
       { numRuns: RUNS },

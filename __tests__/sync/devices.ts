@@ -42,8 +42,8 @@ export function memoryCloud() {
 let devices = 0;
 
 /** A logbook of its own that syncs through `cloud`. Its ids are counted, so that a run can be repeated. */
-export async function device(cloud: Cloud, name = `device${devices++}`) {
-  const base = await testLogbook();
+export async function device(cloud: Cloud, name = `device${devices++}`, open = testLogbook) {
+  const base = await open();
   const { logbook, files, clock } = base;
   let ids = 0;
   const parts = {

@@ -8,5 +8,7 @@ const wanted = statSync(hasLock ? 'package-lock.json' : 'package.json');
 
 if (!installed || installed.mtimeMs + 2000 < wanted.mtimeMs) {
   // To standard error, so that `inspect` prints nothing but its JSON.
-  execSync(`npm ${hasLock ? 'ci' : 'install'} --include=dev --no-audit --no-fund`, { stdio: ['ignore', 2, 2] });
+  execSync(`npm ${hasLock ? 'ci' : 'install'} --include=dev --no-audit --no-fund`, {
+    stdio: ['ignore', 2, 2],
+  });
 }

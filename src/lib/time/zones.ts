@@ -30,12 +30,8 @@ export function instantOf(wall: WallTime, zone: Zone): Instant {
   return asUtc + Math.round(rulesOf(zone).parse(asUtc) * millisecondsInMinute);
 }
 
-export function minutesAheadOfUtc(instant: Instant, zone: Zone): number {
-  return -rulesOf(zone).utcOffset(instant);
-}
-
 export function wallTimeAt(instant: Instant, zone: Zone): WallTime {
-  const shifted = instant + Math.round(minutesAheadOfUtc(instant, zone) * millisecondsInMinute);
+  const shifted = instant - Math.round(rulesOf(zone).utcOffset(instant) * millisecondsInMinute);
   return new Date(shifted).toISOString().slice(0, 16);
 }
 

@@ -11,13 +11,19 @@ import { Row } from '../layout';
 import { Overlay } from '../platform/Overlay';
 import { type OpenSheet, useSheetStack } from './sheetStack';
 
+const DOUBLE_TAP_MS = 300;
+
 function Sheet({ title, tall, content, dismiss, place }: OpenSheet & { place: string }): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(gap.xxl));
+  // The second tap of a double tap lands on the scrim, and must not close what the first one opened.
+  const [hasRisen, setHasRisen] = useState(false);
   useEffect(() => {
     Animated.timing(rise, { toValue: 0, duration: 120, useNativeDriver: true }).start();
+    const timer = setTimeout(() => setHasRisen(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
   }, [rise]);
   // A link or the browser's Back can change the screen under a sheet that still acts on the old one.
   const [openedOver] = useState(place);
@@ -28,7 +34,12 @@ function Sheet({ title, tall, content, dismiss, place }: OpenSheet & { place: st
   return (
     <Overlay label={title} onDismiss={dismiss}>
       <View style={[styles.scrim, { paddingTop: top + gap.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => hasRisen && dismiss()}
+        />
         <Animated.View
           style={[
             styles.sheet,

@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is written into the code as it is transformed, so a cached copy would keep an old one.
+config.cacheVersion = `${config.cacheVersion} ${process.env.EXPO_PUBLIC_EXTRACT_URL ?? ''}`;
+
 module.exports = config;

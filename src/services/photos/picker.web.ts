@@ -1,3 +1,5 @@
+import { load } from 'exifreader';
+
 import type { PickedPhoto } from '../../lib/photos/newPhotos';
 import { readTakenAt } from '../../lib/photos/takenAt';
 import type * as phone from './picker';
@@ -5,9 +7,7 @@ import type * as phone from './picker';
 // In a browser, expo-image-picker gives no dates, and drops the whole choice over one file that is no image.
 
 async function photoOf(file: File): Promise<PickedPhoto> {
-  const tags = await import('exifreader')
-    .then(({ load }) => load(file, { length: 256 * 1024 }))
-    .catch(() => null);
+  const tags = await load(file, { length: 256 * 1024 }).catch(() => null);
   return { source: URL.createObjectURL(file), takenAt: readTakenAt(tags?.DateTimeOriginal?.description) };
 }
 

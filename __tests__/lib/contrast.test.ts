@@ -19,8 +19,9 @@ describe.each(Object.entries(palettes))('the %s palette meets WCAG AA', (_, pale
   });
 
   it('on filled controls, and for outlines', () => {
-    expect(contrast(palette.onPrimary, palette.primary)).toBeGreaterThanOrEqual(4.5);
-    expect(contrast(palette.onPrimary, palette.now)).toBeGreaterThanOrEqual(4.5);
+    for (const fill of ['primary', 'now', 'danger', 'text']) {
+      expect(contrast(palette.onPrimary, palette[fill])).toBeGreaterThanOrEqual(4.5);
+    }
     expect(contrast(palette.outline, palette.surface)).toBeGreaterThanOrEqual(3);
   });
 });

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { gap } from '../theme/metrics';
+import { corner, gap } from '../theme/metrics';
 import { themedStyles } from '../theme/usePalette';
-import { Notice } from './Notice';
+import { AppText } from './AppText';
 import { useToast } from './toasts';
 
 const SHOWN_MS = 3000;
@@ -29,8 +29,10 @@ export function ToastLayer(): ReactElement {
   return (
     <View role="status" style={[styles.layer, { top: top + BELOW_TITLE_BAR }]}>
       {toast && (
-        <View style={styles.toast}>
-          <Notice tone={toast.failed ? 'danger' : 'muted'} message={toast.message} />
+        <View style={[styles.toast, toast.failed && styles.failed]}>
+          <AppText kind="captionStrong" tone="onPrimary" centred role={toast.failed ? 'alert' : undefined}>
+            {toast.message}
+          </AppText>
         </View>
       )}
     </View>
@@ -39,5 +41,13 @@ export function ToastLayer(): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   layer: { position: 'absolute', left: gap.l, right: gap.l, alignItems: 'center', pointerEvents: 'none' },
-  toast: { width: '100%', maxWidth: 480, borderRadius: 16, boxShadow: `0 6px 24px ${palette.scrim}` },
+  toast: {
+    maxWidth: 480,
+    paddingHorizontal: gap.l,
+    paddingVertical: gap.m,
+    borderRadius: corner.l,
+    backgroundColor: palette.text,
+    boxShadow: `0 4px 16px ${palette.scrim}`,
+  },
+  failed: { backgroundColor: palette.danger },
 }));

@@ -71,15 +71,13 @@ export function PendingStops({ editor: { value, change }, isRepeat }: Props): Re
           const flag = isUnmatched
             ? t('cruises.proposed.unmatched')
             : stop.doubtful && t('cruises.proposed.doubtful', { name: stop.doubtful });
-          const facts = [whenOf(stop), port && countryName(port.countryCode), stopTimes(stop)]
-            .filter(Boolean)
-            .join(' · ');
+          const facts = [whenOf(stop), stopTimes(stop)].filter(Boolean).join(' · ');
           return (
             <ListRow
               key={stop.id}
               icon={flag ? 'warning-amber' : stop.kind === 'sea' ? 'waves' : 'anchor'}
               tone={flag ? 'now' : undefined}
-              title={name}
+              title={port ? `${name}, ${countryName(port.countryCode)}` : name}
               detail={flag ? `${facts}\n${flag}` : facts}
               trailing={<Icon name="more-vert" />}
               onPress={() =>

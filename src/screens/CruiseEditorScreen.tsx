@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { CruiseEditor } from '../features/cruiseEditor/CruiseEditor';
 import type { OpeningField } from '../features/cruiseEditor/CruiseFields';
+import { AbsentEditor } from '../features/drafts/AbsentEditor';
 import { useReadOnce } from '../hooks/useRead';
 import { voyageRead } from '../store/commonReads';
-import { AbsentPage } from '../ui/Page';
 
 type Params = { cruiseId?: string; copyOf?: string; from?: 'booking'; focus?: OpeningField } | undefined;
 
@@ -19,11 +19,7 @@ function StoredCruiseEditor({
   focus?: OpeningField;
 }): ReactElement {
   const voyage = useReadOnce(voyageRead(cruiseId));
-  return voyage ? (
-    <CruiseEditor task={{ kind, voyage }} focus={focus} />
-  ) : (
-    <AbsentPage record={voyage} leading="close" />
-  );
+  return voyage ? <CruiseEditor task={{ kind, voyage }} focus={focus} /> : <AbsentEditor record={voyage} />;
 }
 
 export function CruiseEditorScreen({ route: { params } }: StaticScreenProps<Params>): ReactElement {

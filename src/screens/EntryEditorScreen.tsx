@@ -1,12 +1,12 @@
 import { type StaticScreenProps, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { AbsentEditor } from '../features/drafts/AbsentEditor';
 import { EntryEditor } from '../features/journal/EntryEditor';
 import { useReadOnce } from '../hooks/useRead';
 import { voyageRead } from '../store/commonReads';
 import { draftKey, useDrafts } from '../store/drafts';
 import { entryRead } from '../store/journal';
-import { AbsentPage } from '../ui/Page';
 
 export function EntryEditorScreen({
   route: { params },
@@ -17,8 +17,8 @@ export function EntryEditorScreen({
   // Unsaved writing outlives an entry that was deleted elsewhere, and saving brings it back.
   const [hasDraft] = useState(() => useDrafts.getState().drafts.has(key));
 
-  if (!voyage) return <AbsentPage record={voyage} leading="close" />;
+  if (!voyage) return <AbsentEditor record={voyage} />;
   if (stored === undefined || (!stored && params.entryId && !hasDraft))
-    return <AbsentPage record={stored} leading="close" />;
+    return <AbsentEditor record={stored} />;
   return <EntryEditor voyage={voyage} stored={stored} stopId={params.stopId} />;
 }

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AbsentEditor } from '../features/drafts/AbsentEditor';
 import { ExcursionEditor } from '../features/excursions/ExcursionEditor';
 import { useReadOnce } from '../hooks/useRead';
 import { recordRead, voyageOfStopRead } from '../store/commonReads';
-import { AbsentPage } from '../ui/Page';
 
 export function ExcursionEditorScreen({
   route,
@@ -14,6 +14,6 @@ export function ExcursionEditorScreen({
   const excursion = useReadOnce(recordRead('excursion', excursionId));
   const stop = voyage?.stops.find(({ id }) => id === stopId);
   if (!voyage || !stop || excursion === undefined)
-    return <AbsentPage record={voyage === null ? null : undefined} leading="close" />;
+    return <AbsentEditor record={voyage === null ? null : undefined} />;
   return <ExcursionEditor stop={stop} excursion={excursion} usualCurrency={voyage.cruise.budgetCurrency} />;
 }

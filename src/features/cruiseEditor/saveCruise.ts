@@ -1,4 +1,5 @@
 import type { FieldFaults } from '../../lib/records/check';
+import { notesToSave } from '../../lib/sync/texts';
 import { daysBetween } from '../../lib/time/days';
 import { type CruiseForm, checkCruiseForm } from '../../lib/voyage/cruiseForm';
 import { moveStop, stopsOutside } from '../../lib/voyage/moveDates';
@@ -40,6 +41,7 @@ export async function saveCruise(form: CruiseForm, isRepeat: boolean): Promise<C
       form.pendingStops.flatMap(({ portId }) => portId ?? []),
     ),
   }));
+  cruise.notes = notesToSave(cruise.notes, form.openedNotes, stored?.cruise.notes);
   const pending = form.pendingStops.map((stop) => ({ ...stop, port: ports.get(stop.portId ?? '') ?? null }));
   const stops: readonly (PlacedStop | (typeof pending)[number])[] = stored?.stops ?? pending;
 

@@ -15,6 +15,7 @@ export function formOfCruise({ updatedAt: _, ...cruise }: Cruise): CruiseForm {
     ...cruise,
     ...withEnd(cruise, cruise.endDate),
     cabin: cabin ?? '',
+    openedNotes: cruise.notes,
     budgetAmount: budgetAmount === null ? '' : currentWording().typedAmount(budgetAmount, budgetCurrency),
   };
 }

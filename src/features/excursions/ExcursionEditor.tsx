@@ -6,6 +6,7 @@ import { dayOf, eachDay } from '../../lib/time/days';
 import { type ExcursionForm, checkExcursionForm, excursionDay } from '../../lib/voyage/excursionForm';
 import { newId } from '../../services/device/ids';
 import { appLogbook } from '../../services/logbook/appLogbook';
+import { planExcursion } from '../../services/logbook/excursions';
 import { useWording } from '../../store/device';
 import { ActionButton } from '../../ui/ActionButton';
 import { Pill } from '../../ui/Pill';
@@ -38,11 +39,12 @@ export function ExcursionEditor({ stop, excursion, usualCurrency }: Props): Reac
         cost: excursion?.cost ? typedAmount(excursion.cost, currency) : '',
         currency,
         notes: excursion?.notes ?? '',
+        openedNotes: excursion?.notes ?? '',
       };
     },
     async save(form) {
       const { value: checked, faults } = checkExcursionForm(form, stop, locale.decimalMark);
-      return faults ? { faults } : appLogbook().write({ put: { excursion: [checked] } });
+      return faults ? { faults } : appLogbook().write(planExcursion(checked, form.openedNotes));
     },
   });
   const { value, change, faults } = editor;

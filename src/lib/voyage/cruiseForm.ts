@@ -25,6 +25,8 @@ export interface CruiseForm {
   budgetCurrency: string;
   rating: number;
   notes: string;
+  /** As the editor found them, which tells the user's changes from sync's. */
+  openedNotes: string;
   /** From a booking or an earlier cruise, dated for a start on `pendingFrom`. */
   pendingStops: PendingStop[];
   pendingFrom: Day;
@@ -33,7 +35,15 @@ export interface CruiseForm {
 type Dates = Pick<CruiseForm, 'startDate' | 'endDate' | 'nights'>;
 
 export function blankCruiseForm(id: string, createdAt: Stamp, budgetCurrency: string): CruiseForm {
-  const texts = { name: '', ship: '', cruiseLine: '', cabin: '', budgetAmount: '', notes: '' };
+  const texts = {
+    name: '',
+    ship: '',
+    cruiseLine: '',
+    cabin: '',
+    budgetAmount: '',
+    notes: '',
+    openedNotes: '',
+  };
   const dates = { startDate: '', endDate: '', nights: '', pendingFrom: '' };
   return { id, createdAt, budgetCurrency, ...texts, ...dates, isSample: false, rating: 0, pendingStops: [] };
 }

@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -28,11 +28,18 @@ export async function databaseOf(records: RecordInputs): Promise<Buffer> {
 
 /** Needs a page of the app's origin where the app has run once and is not running now. */
 export async function replaceDatabase(page: Page, bytes: Buffer) {
-  await page.evaluate(async (base64) => {
+  // Through a file input, since a large database does not fit in a message to the browser.
+  const folder = mkdtempSync(join(tmpdir(), 'logbook-'));
+  writeFileSync(join(folder, 'logbook.db'), bytes);
+  await page.evaluate(() =>
+    document.body.append(Object.assign(document.createElement('input'), { type: 'file' })),
+  );
+  await page.locator('input').setInputFiles(join(folder, 'logbook.db'));
+  await page.locator('input').evaluate(async ({ files }: HTMLInputElement) => {
     // expo-sqlite keeps a pool of files, each with the database's name in a header of this size.
     const HEADER = 4096;
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    const contents = { 'logbook.db': (Uint8Array as any).fromBase64(base64), 'logbook.db-wal': '' };
+    const contents = { 'logbook.db': files![0], 'logbook.db-wal': '' };
     for await (const handle of (pool as any).values()) {
       const header = await (await handle.getFile()).slice(0, HEADER).arrayBuffer();
       const content = contents[/([^/]*?)\0/.exec(new TextDecoder().decode(header))?.[1] ?? ''];
@@ -44,7 +51,8 @@ export async function replaceDatabase(page: Page, bytes: Buffer) {
       await file.write(new Blob([header, content]));
       await file.close();
     }
-  }, bytes.toString('base64'));
+  });
+  rmSync(folder, { recursive: true });
 }
 
 /** Gives the first few hundred photos a file and a thumbnail. */

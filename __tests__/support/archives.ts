@@ -13,7 +13,7 @@ import type { ByteSource } from '../../src/services/archives/zip/layout';
 import type { Logbook } from '../../src/services/logbook/logbook';
 import { allRecords, testLogbook } from './testLogbook';
 
-export const aJob = (job: Partial<Job> = {}): Job => ({ newId: randomUUID, ...job });
+export const aJob = (job: Partial<Job> = {}): Job => ({ mintId: randomUUID, ...job });
 
 /** Strict about bounds, as a reader that leaves the file has misread it. */
 export const sourceOf = (bytes: Uint8Array): ByteSource => ({

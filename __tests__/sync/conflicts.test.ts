@@ -63,7 +63,7 @@ describe('edits on two devices', () => {
     await tablet.write('09:00', { put: { entry: [{ ...entry, text: 'Theirs' }] } });
     await syncAll(tablet, phone);
     await phone.logbook.write(async (db) => ({
-      put: { entry: await keepingSyncedText(db, { ...entry, text }, entry.text, phone.parts.newId) },
+      put: { entry: await keepingSyncedText(db, { ...entry, text }, entry.text, phone.parts.mintId) },
     }));
     expect(textsOf(await agreed())).toEqual(kept);
   });

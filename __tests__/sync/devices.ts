@@ -50,7 +50,7 @@ export async function device(cloud: Cloud, name = `device${devices++}`, open = t
     logbook,
     cloud,
     digest: async (bytes: Uint8Array) => sha256(bytes),
-    newId: () => `${name}-${ids++}`,
+    mintId: () => `${name}-${ids++}`,
     clock: () => clock.now,
   };
   return {

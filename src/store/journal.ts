@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { EntryForm } from '../lib/journal/entryForm';
 import type { JournalEntry } from '../lib/records/types';
-import { newId } from '../services/device/ids';
+import { mintId } from '../services/device/ids';
 import { appLogbook } from '../services/logbook/appLogbook';
 import { readEntry, readJournal, saveEntry } from '../services/logbook/journal';
 import { draftKey, dropDraft } from './drafts';
@@ -16,7 +16,7 @@ export const useJustSaved = create<{ entryId?: string }>(() => ({}));
 
 export function storeEntry(form: EntryForm): Promise<{ keptBoth: boolean }> {
   useJustSaved.setState({ entryId: form.id });
-  return saveEntry(appLogbook(), form, newId);
+  return saveEntry(appLogbook(), form, mintId);
 }
 
 export async function deleteEntry({ id, cruiseId }: JournalEntry): Promise<void> {

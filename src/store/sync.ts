@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { newId } from '../services/device/ids';
+import { mintId } from '../services/device/ids';
 import { appLogbook } from '../services/logbook/appLogbook';
 import { sha256 } from '../services/sync/digest';
 import { platformCloud } from '../services/sync/platformCloud';
@@ -21,7 +21,7 @@ export const syncRunner = createSyncRunner(
         logbook: appLogbook(),
         cloud: platformCloud!,
         digest: sha256,
-        newId,
+        mintId,
         clock: Date.now,
         removesDamaged,
       },

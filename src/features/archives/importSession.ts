@@ -7,7 +7,7 @@ import { type PendingImport, openImport } from '../../services/archives/openImpo
 import { type ImportPreview, previewImport } from '../../services/archives/previewImport';
 import { runImport } from '../../services/archives/runImport';
 import { transfer } from '../../services/archives/transfer';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { currentWording } from '../../store/device';
 import { attempt, showToast } from '../../ui/toasts';
@@ -89,7 +89,7 @@ export async function confirmImport(
   );
   onProgress(0, 0);
   try {
-    return await runImport(appLogbook(), pending, mode, { newId, signal, onProgress });
+    return await runImport(appLogbook(), pending, mode, { mintId, signal, onProgress });
   } catch (error) {
     show({ phase: 'ready', pending, preview, error }, signal);
     return null;

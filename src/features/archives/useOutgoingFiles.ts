@@ -6,7 +6,7 @@ import type { Outbox, OutgoingFile } from '../../services/archives/fileTransfer'
 import type { Job } from '../../services/archives/job';
 import { transfer } from '../../services/archives/transfer';
 import type { Exported } from '../../services/archives/writeArchives';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { attempt } from '../../ui/toasts';
 import { type Progress, reportingTo } from './progress';
 
@@ -46,7 +46,7 @@ export function useOutgoingFiles(kind: ManifestHead['kind'], onAllSent?: () => v
     onProgress(0, 0);
     let next: OutgoingState;
     try {
-      const exported = await make(await transfer.openOutbox(kind), { newId, signal, onProgress });
+      const exported = await make(await transfer.openOutbox(kind), { mintId, signal, onProgress });
       next = { phase: 'written', sent: [], ...exported };
     } catch (error) {
       next = signal.aborted ? { phase: 'idle' } : { phase: 'failed', error };

@@ -1,11 +1,11 @@
 import type { Cruise } from '../../lib/records/types';
 import { type CruiseForm, blankCruiseForm, withEnd } from '../../lib/voyage/cruiseForm';
 import { type Voyage, nightsOf } from '../../lib/voyage/voyage';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { currentWording, useDevice } from '../../store/device';
 
 export function newCruiseForm(): CruiseForm {
-  return blankCruiseForm(newId(), new Date(Date.now()).toISOString(), useDevice.getState().homeCurrency);
+  return blankCruiseForm(mintId(), new Date(Date.now()).toISOString(), useDevice.getState().homeCurrency);
 }
 
 export function formOfCruise({ updatedAt: _, ...cruise }: Cruise): CruiseForm {
@@ -32,7 +32,7 @@ export function formOfRepeat({ cruise, stops }: Voyage): CruiseForm {
     nights: String(nightsOf(cruise)),
     pendingFrom: cruise.startDate,
     pendingStops: stops.map(({ kind, portId, label, dayDate, arrival, departure }) => ({
-      id: newId(),
+      id: mintId(),
       kind,
       portId,
       label,

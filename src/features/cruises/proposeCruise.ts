@@ -1,6 +1,6 @@
 import { withEnd } from '../../lib/voyage/cruiseForm';
 import type { CruiseProposal } from '../../lib/voyage/proposal';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { keepDraft } from '../../store/drafts';
 import { newCruiseForm } from '../cruiseEditor/startingForms';
 
@@ -11,7 +11,7 @@ export function proposeCruise({ stops, cabin, ...cruise }: CruiseProposal): Prom
     ...cruise,
     ...withEnd(cruise, cruise.endDate),
     cabin: cabin ?? '',
-    pendingStops: stops.map((stop) => ({ ...stop, id: newId() })),
+    pendingStops: stops.map((stop) => ({ ...stop, id: mintId() })),
     pendingFrom: cruise.startDate,
   };
   return keepDraft({

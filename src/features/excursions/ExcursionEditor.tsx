@@ -4,7 +4,7 @@ import { useEditor } from '../../hooks/useEditor';
 import type { Excursion, Stop } from '../../lib/records/types';
 import { dayOf, eachDay } from '../../lib/time/days';
 import { type ExcursionForm, checkExcursionForm, excursionDay } from '../../lib/voyage/excursionForm';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { planExcursion } from '../../services/logbook/excursions';
 import { useWording } from '../../store/device';
@@ -32,7 +32,7 @@ export function ExcursionEditor({ stop, excursion, usualCurrency }: Props): Reac
     initial() {
       const currency = excursion?.currency ?? usualCurrency;
       return {
-        id: excursion?.id ?? newId(),
+        id: excursion?.id ?? mintId(),
         title: excursion?.title ?? '',
         day: excursion?.startTime ? dayOf(excursion.startTime) : null,
         startTime: excursion?.startTime ? clock(excursion.startTime) : '',

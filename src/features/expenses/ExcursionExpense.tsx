@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useRead } from '../../hooks/useRead';
 import type { Excursion } from '../../lib/records/types';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { addExcursionExpense } from '../../services/expenses/expenses';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { useWording } from '../../store/device';
@@ -28,7 +28,7 @@ export function ExcursionExpense({ excursion }: { excursion: Excursion }): React
       look="text"
       icon="add"
       label={t('expenses.addAsExpense')}
-      onPress={() => attempt(() => addExcursionExpense(appLogbook(), excursion, newId()))}
+      onPress={() => attempt(() => addExcursionExpense(appLogbook(), excursion, mintId()))}
     />
   );
 }

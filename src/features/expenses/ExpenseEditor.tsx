@@ -6,7 +6,7 @@ import { type ExpenseForm, checkExpenseForm, likelyExpenseDay } from '../../lib/
 import { expenseCategories } from '../../lib/records/schemas';
 import type { Expense } from '../../lib/records/types';
 import type { Voyage } from '../../lib/voyage/voyage';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { saveExpense } from '../../services/expenses/expenses';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { currentMoment, currentWording, useWording } from '../../store/device';
@@ -29,7 +29,7 @@ function blankForm(voyage: Voyage): ExpenseForm {
   const { id: cruiseId, budgetCurrency: currency } = voyage.cruise;
   const date = likelyExpenseDay(voyage, currentMoment());
   return {
-    id: newId(),
+    id: mintId(),
     cruiseId,
     date,
     category: 'onboard',

@@ -12,7 +12,7 @@ import {
 import { type StopPatch, asCallAt, blankStop, isUnmatched } from '../../lib/itinerary/stopDraft';
 import type { Day } from '../../lib/time/days';
 import { tick } from '../../services/device/haptics';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { belongingsOf } from '../../store/stopEdits';
 import { namedStop, portById } from '../ports/namedStop';
 import { addOwnPort } from '../ports/ownPortSheet';
@@ -29,13 +29,13 @@ export function typeOn({ change }: Desk, day: Day, text: string): void {
 }
 
 export function addStop({ change, itinerary, cruiseId }: Desk, day: Day, patch: StopPatch): void {
-  const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
+  const stop = { ...blankStop(mintId(), cruiseId, day), ...patch };
   change(({ edits, typed }) => ({ edits: withStop(itinerary, edits, stop), typed: omit(typed, [day]) }));
 }
 
 /** Gives an empty day its stop. A second tap in the same instant finds the day taken. */
 export function fillDay({ change, itinerary, cruiseId }: Desk, { day }: EmptyRow, patch: StopPatch): void {
-  const stop = { ...blankStop(newId(), cruiseId, day), ...patch };
+  const stop = { ...blankStop(mintId(), cruiseId, day), ...patch };
   change(({ edits, typed }) =>
     edits.added.some(({ dayDate }) => dayDate === day)
       ? {}

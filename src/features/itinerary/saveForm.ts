@@ -3,7 +3,7 @@ import { type ItineraryEdits, withRemoval, withStop, withoutRemoval } from '../.
 import { holdsMore } from '../../lib/itinerary/removal';
 import type { ItineraryRow } from '../../lib/itinerary/rows';
 import { blankStop, stayFaults } from '../../lib/itinerary/stopDraft';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { currentWording } from '../../store/device';
 import { belongingsOf, saveItinerary } from '../../store/stopEdits';
 import { askToChoose } from '../../ui/sheets/questions';
@@ -64,7 +64,7 @@ async function withUnpicked(
   if (answer !== 'keep') return undefined;
   return unpicked.reduce(
     (sofar, row) =>
-      withStop(desk.itinerary, sofar, { ...blankStop(newId(), desk.cruiseId, row.day), label: row.name }),
+      withStop(desk.itinerary, sofar, { ...blankStop(mintId(), desk.cruiseId, row.day), label: row.name }),
     edits,
   );
 }

@@ -6,7 +6,7 @@ import { blankForm, formOf, isBlank } from '../../lib/journal/entryForm';
 import type { EntryWithPhotos } from '../../lib/journal/journalRows';
 import { newPlacement } from '../../lib/journal/placement';
 import type { Voyage } from '../../lib/voyage/voyage';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { currentMoment, useWording } from '../../store/device';
 import { ActionButton } from '../../ui/ActionButton';
 import { Scroller } from '../../ui/scrolling';
@@ -31,7 +31,7 @@ export function EntryEditor({ voyage, stored, stopId }: Props): ReactElement {
   const aboveItsPage = useNavigationState(({ routes }) => routes.at(-2)?.name === 'Entry');
   const [moment] = useState(currentMoment);
   const { editor, photos, saveWaits } = useEntryEditor(() =>
-    stored ? formOf(stored) : blankForm(newId(), voyage.cruise.id, newPlacement(voyage, moment, stopId)),
+    stored ? formOf(stored) : blankForm(mintId(), voyage.cruise.id, newPlacement(voyage, moment, stopId)),
   );
   const { value: form, change } = editor;
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { proposedNeighbour } from '../../lib/itinerary/ownPort';
 import { type FieldFaults, checkRecord } from '../../lib/records/check';
 import type { Port } from '../../lib/records/types';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { currentWording, useWording } from '../../store/device';
 import { saveOwnPort } from '../../store/knownPorts';
 import { ActionButton } from '../../ui/ActionButton';
@@ -126,7 +126,7 @@ function showForm(start: Form, previous?: Port): Promise<Port | undefined> {
 
 /** Asks for the rest of a port that the catalogue lacks, and stores it. */
 export function addOwnPort(name: string, previous?: Port): Promise<Port | undefined> {
-  return showForm({ id: newId(), name, countryCode: '' }, previous);
+  return showForm({ id: mintId(), name, countryCode: '' }, previous);
 }
 
 export function editOwnPort(port: Port): Promise<Port | undefined> {

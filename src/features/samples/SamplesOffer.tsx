@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import { appLogbook } from '../../services/logbook/appLogbook';
 import { addSamples } from '../../services/logbook/samples';
 import { currentMoment, useWording } from '../../store/device';
@@ -13,7 +13,7 @@ export function SamplesOffer(): ReactElement {
   async function add(): Promise<void> {
     setBusy(true);
     // After success the button is gone; until then it stays busy, so that no second tap adds them twice.
-    if (!(await attempt(() => addSamples(appLogbook(), currentMoment(), t, newId)))) setBusy(false);
+    if (!(await attempt(() => addSamples(appLogbook(), currentMoment(), t, mintId)))) setBusy(false);
   }
   return <ActionButton look="text" label={t('samples.offer')} busy={busy} onPress={add} />;
 }

@@ -5,7 +5,7 @@ import { dayField } from '../../lib/records/fields';
 import type { Cruise } from '../../lib/records/types';
 import { type Day, clampDay, eachDay } from '../../lib/time/days';
 import type { PlacedStop, Voyage } from '../../lib/voyage/voyage';
-import { newId } from '../../services/device/ids';
+import { mintId } from '../../services/device/ids';
 import type { StopEdit } from '../../services/logbook/stopEdits';
 import { currentMoment, currentWording } from '../../store/device';
 
@@ -26,7 +26,7 @@ function dayForNewStop(voyage: Voyage, asked?: string): Day {
 export function startingForm(voyage: Voyage, stop?: PlacedStop, day?: string): StopForm {
   const before = stop
     ? draftOf(stop, currentWording().clock)
-    : blankStop(newId(), voyage.cruise.id, dayForNewStop(voyage, day));
+    : blankStop(mintId(), voyage.cruise.id, dayForNewStop(voyage, day));
   const labels = before.kind === 'sea' ? { label: '', seaLabel: before.label } : { seaLabel: '' };
   return { ...before, ...labels, before, place: null };
 }

@@ -3,10 +3,10 @@ import { recordTypes } from '../records/types';
 import { type Contents, mapContents } from './contents';
 
 /** A copy under new ids. Ports keep theirs, so that a place stays one place. */
-export function withNewIds(contents: Contents, newId: () => string): Contents {
+export function withNewIds(contents: Contents, mintId: () => string): Contents {
   const oldIds = recordTypes.flatMap((type) => (type === 'port' ? [] : contents[type].map(({ id }) => id)));
   // The new ids sort as the old did, since ids settle the order of records that tie.
-  const newIds = oldIds.map(() => newId()).sort();
+  const newIds = oldIds.map(() => mintId()).sort();
   const renamed = new Map(oldIds.sort().map((id, index) => [id, newIds[index]!]));
   return mapContents(contents, (records, type) =>
     type === 'port'

@@ -14,7 +14,7 @@ import type { PendingImport } from './openImport';
 interface StagedImport extends PendingImport {
   /** The photo files that were unpacked, by the photo's id in the archive. */
   staged: ReadonlyMap<string, string>;
-  newId(): string;
+  mintId(): string;
 }
 
 interface ImportChange extends Change {
@@ -24,10 +24,10 @@ interface ImportChange extends Change {
 type Plan = (db: Database, incoming: StagedImport) => Promise<ImportChange>;
 
 /** A photo with no file gets a fresh name too, so that it shows a placeholder and never another's picture. */
-function withFiles(contents: Contents, files: StagedImport['staged'], newId: () => string): Contents {
+function withFiles(contents: Contents, files: StagedImport['staged'], mintId: () => string): Contents {
   const photo = contents.photo.map((record) => ({
     ...record,
-    localUri: files.get(record.id) ?? photoPath(newId()),
+    localUri: files.get(record.id) ?? photoPath(mintId()),
   }));
   return { ...contents, photo };
 }
@@ -41,8 +41,11 @@ async function newPorts(db: Database, ports: Contents['port']): Promise<Contents
   return ports.filter(({ id }) => !stored.has(id));
 }
 
-const copy: Plan = async (db, { contents, staged, newId }) => ({
-  put: { ...withNewIds(withFiles(contents, staged, newId), newId), port: await newPorts(db, contents.port) },
+const copy: Plan = async (db, { contents, staged, mintId }) => ({
+  put: {
+    ...withNewIds(withFiles(contents, staged, mintId), mintId),
+    port: await newPorts(db, contents.port),
+  },
 });
 
 /** The records whose ids are not alive. An id that here means another record would be lost without a word. */
@@ -67,8 +70,8 @@ async function absentRecords(db: Database, contents: Contents): Promise<Contents
   );
 }
 
-const merge: Plan = async (db, { contents, photoFiles, staged, newId }) => {
-  const absent = withFiles(await absentRecords(db, contents), staged, newId);
+const merge: Plan = async (db, { contents, photoFiles, staged, mintId }) => {
+  const absent = withFiles(await absentRecords(db, contents), staged, mintId);
   if (absent.photo.some(({ id }) => photoFiles.has(id) && !staged.has(id))) {
     throw new Fault('files.faults.changedMeanwhile');
   }
@@ -80,7 +83,7 @@ const merge: Plan = async (db, { contents, photoFiles, staged, newId }) => {
   return { put: { ...absent, stop, photo: [...absent.photo, ...mended] } };
 };
 
-const replace: Plan = async (db, { contents, staged, newId }) => {
+const replace: Plan = async (db, { contents, staged, mintId }) => {
   // A picture that the archive lacks and this device has is kept.
   const fileless = contents.photo.flatMap(({ id }) => (staged.has(id) ? [] : id));
   const kept = (await selectByIds(db, 'photo', fileless)).map(({ id, localUri }) => [id, localUri] as const);
@@ -89,7 +92,7 @@ const replace: Plan = async (db, { contents, staged, newId }) => {
     const incoming = new Set(contents[type].map(({ id }) => id));
     remove[type] = (await storedIds(db, type)).filter((id) => !incoming.has(id));
   }
-  return { put: withFiles(contents, new Map([...staged, ...kept]), newId), remove };
+  return { put: withFiles(contents, new Map([...staged, ...kept]), mintId), remove };
 };
 
 /** `copy` is for a cruise file, the others for an export. */

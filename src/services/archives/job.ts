@@ -2,7 +2,7 @@ import { Fault } from '../../lib/fault';
 
 /** What an export or import needs of its caller, and how that follows and cancels it. */
 export interface Job {
-  newId(): string;
+  mintId(): string;
   signal?: AbortSignal;
   onProgress?(photosDone: number, photos: number): void;
 }

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { Fault, isDiskFull } from '../../lib/fault';
 import { breathe } from '../device/breathe';
-import { newId } from '../device/ids';
+import { mintId } from '../device/ids';
 import type { FileInProgress, IncomingFile } from './fileTransfer';
 
 /** Where iOS puts the copies that it makes for the app, which the app must clear away. */
@@ -24,7 +24,7 @@ export function remove(item: File | Directory): void {
 }
 
 export function createIn(folder: Directory): FileInProgress {
-  const file = new File(folder, `${newId()}.partial`);
+  const file = new File(folder, `${mintId()}.partial`);
   file.create({ intermediates: true });
   return {
     async append(bytes) {
@@ -55,7 +55,7 @@ async function copyInto(copy: File, uri: string): Promise<void> {
 /** Takes a copy under a name of the app's own, since a `content:` address cannot be read in pieces. */
 export async function takeIn(uri: string): Promise<IncomingFile> {
   const folder = transitFolder('inbox');
-  const copy = new File(folder, newId());
+  const copy = new File(folder, mintId());
   try {
     folder.create({ intermediates: true, idempotent: true });
     await copyInto(copy, uri);

@@ -31,7 +31,7 @@ export async function runImport(
     throw new Fault('files.faults.partMissing', { number: pending.missingPart });
   }
   const photoIds = await photosToUnpack(logbook, pending, mode);
-  const staged = new Map(photoIds.map((id) => [id, photoPath(job.newId())]));
+  const staged = new Map(photoIds.map((id) => [id, photoPath(job.mintId())]));
   let stored = contentsFrom(() => []);
 
   await logbook.expectPhotoFiles([...staged.values()]);
@@ -42,7 +42,7 @@ export async function runImport(
       job.onProgress?.(index + 1, photoIds.length);
     }
     await logbook.write(async (db) => {
-      const change = await importPlans[mode](db, { ...pending, staged, newId: job.newId });
+      const change = await importPlans[mode](db, { ...pending, staged, mintId: job.mintId });
       stopIfCancelled(job);
       stored = change.put;
       return change;

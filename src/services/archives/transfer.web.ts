@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { newId } from '../device/ids';
+import { mintId } from '../device/ids';
 import type { FileInProgress, FileTransfer, IncomingFile } from './fileTransfer';
 
 // Archives are written to the origin-private file system, so that their size costs no memory.
@@ -21,7 +21,7 @@ function download(content: Blob, name: string): void {
 }
 
 async function createIn(folder: FileSystemDirectoryHandle): Promise<FileInProgress> {
-  const handle = await folder.getFileHandle(newId(), { create: true });
+  const handle = await folder.getFileHandle(mintId(), { create: true });
   const stream = await handle.createWritable();
   return {
     append: (bytes) => stream.write(bytes as BufferSource),

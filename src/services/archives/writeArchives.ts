@@ -39,7 +39,7 @@ export async function writeArchives(
 ): Promise<Exported> {
   const { kind, contents } = order;
   const packing = createPacking(contents, order.capacity);
-  const exportId = job.newId();
+  const exportId = job.mintId();
   const started: FileInProgress[] = [];
   const exported: Exported = { files: [], missingPhotos: 0 };
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 
-export function newId(): string {
+export function mintId(): string {
   return randomUUID();
 }

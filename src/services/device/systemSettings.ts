@@ -1,4 +1,4 @@
 import { Linking } from 'react-native';
 
 /** Opens the app's page in the system settings. Null where there is none. */
-export const openSystemSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+export const showPermissionSettings: (() => Promise<void>) | null = () => Linking.openSettings();

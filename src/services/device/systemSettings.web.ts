@@ -1,1 +1,1 @@
-export const openSystemSettings: (() => Promise<void>) | null = null;
+export const showPermissionSettings: (() => Promise<void>) | null = null;

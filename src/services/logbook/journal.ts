@@ -31,7 +31,7 @@ export async function readEntry(db: Database, entryId: string): Promise<EntryWit
 export async function saveEntry(
   logbook: Logbook,
   edited: EntryForm,
-  newId: () => string,
+  mintId: () => string,
 ): Promise<{ keptBoth: boolean }> {
   let keptBoth = false;
   await logbook.write(async (db) => {
@@ -39,7 +39,7 @@ export async function saveEntry(
     const form = caughtUp(edited, stored);
     const stop = form.stopId === null ? null : await selectRecord(db, 'stop', form.stopId);
     const own = { ...entryOf(form), stopId: stop?.id ?? null };
-    const entry = form.opened ? await keepingSyncedText(db, own, form.opened.text, newId) : [own];
+    const entry = form.opened ? await keepingSyncedText(db, own, form.opened.text, mintId) : [own];
     keptBoth = entry.length > 1;
 
     const photos = photoRecordsOf(form);

@@ -28,16 +28,16 @@ export async function addSamples(
   logbook: Logbook,
   { now, phoneZone }: Moment,
   t: Translate,
-  newId: () => string,
+  mintId: () => string,
 ): Promise<void> {
   const cruises = sampleCruises.map(({ key, startsIn, stops: itinerary, ...facts }) => {
-    const id = newId();
+    const id = mintId();
     const startDate = shiftDay(dayAt(now, 'Europe/Rome'), startsIn);
     const stops = itinerary.map((line, order) => {
       const [place = '', arrives = '-', departs, daysLater = 0] = line.split(' ');
       const dayDate = shiftDay(startDate, order);
       return {
-        id: newId(),
+        id: mintId(),
         cruiseId: id,
         ...(place === 'sea'
           ? ({ kind: 'sea', portId: null } as const)
@@ -70,7 +70,7 @@ export async function addSamples(
   const stopAt = ({ cruise, stop }: Place): (typeof cruises)[number]['stops'][number] =>
     cruises.find(({ key }) => key === cruise)!.stops[stop]!;
   const under = (place: Place): { id: string; cruiseId: string; stopId: string } => ({
-    id: newId(),
+    id: mintId(),
     cruiseId: stopAt(place).cruiseId,
     stopId: stopAt(place).id,
   });
@@ -81,7 +81,7 @@ export async function addSamples(
     scenes: readonly Scene[],
   ): void =>
     scenes.forEach((scene, order) => {
-      const id = newId();
+      const id = mintId();
       photos.push({
         id,
         cruiseId,

@@ -2,13 +2,13 @@ import { isDiskFull } from '../../lib/fault';
 import type { CopiedPhoto, LeftOutReason, PickedPhoto, WaitingPhoto } from '../../lib/photos/newPhotos';
 import { FULL_PHOTO } from '../../lib/photos/sizes';
 import { photoPath } from '../../lib/records/photoPaths';
-import { newId } from '../device/ids';
+import { mintId } from '../device/ids';
 import type { Logbook } from '../logbook/logbook';
 import { locateThumbnail } from './photoUris';
 import { writeJpeg } from './writeJpeg';
 
 export function awaitingCopy(picked: PickedPhoto): WaitingPhoto {
-  const id = newId();
+  const id = mintId();
   return { ...picked, id, localUri: photoPath(id) };
 }
 

@@ -108,7 +108,7 @@ async function planMerge(
     const old = before.get(keyOf(version))?.version;
     return version.stamp !== old?.stamp || !isEqual(version.fields, old.fields);
   });
-  return [await receivedChange(db, shelf, [...different, ...goneWithCruise], parts.newId), { held, files }];
+  return [await receivedChange(db, shelf, [...different, ...goneWithCruise], parts.mintId), { held, files }];
 }
 
 /** Merges this device's edits and the cloud's news for one shelf, in one transaction. */

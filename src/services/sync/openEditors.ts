@@ -10,10 +10,10 @@ export async function keepingSyncedText(
   db: Database,
   entry: RecordInput<'entry'>,
   openedText: string,
-  newId: () => string,
+  mintId: () => string,
 ): Promise<RecordInput<'entry'>[]> {
   const stored = await selectRecord(db, 'entry', entry.id);
   if (!stored || [openedText, entry.text].includes(stored.text)) return [entry];
   if (entry.text === openedText) return [{ ...entry, text: stored.text }];
-  return stored.text ? [entry, { ...stored, id: newId() }] : [entry];
+  return stored.text ? [entry, { ...stored, id: mintId() }] : [entry];
 }

@@ -11,7 +11,7 @@ export async function receivedChange(
   db: Database,
   shelf: Shelf,
   versions: readonly Version[],
-  newId: () => string,
+  mintId: () => string,
 ): Promise<Change> {
   const photos = await selectByIds(
     db,
@@ -23,7 +23,7 @@ export async function receivedChange(
     type,
     livingOf(versions, type).map(({ id, fields, stamp }) => ({
       ...fields,
-      ...(type === 'photo' && { localUri: places.get(id) ?? photoPath(newId()) }),
+      ...(type === 'photo' && { localUri: places.get(id) ?? photoPath(mintId()) }),
       updatedAt: stamp,
     })),
   ]);

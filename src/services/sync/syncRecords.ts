@@ -77,7 +77,7 @@ async function send(round: Round, view: ShelfView): Promise<void> {
     const records = withParents(versions, new Map(held.map(({ version }) => [keyOf(version), version])));
     const bytes = encodeRecordsFile(
       { replaces: whole ? files.map(({ name }) => name) : [], records },
-      round.newId(),
+      round.mintId(),
     );
     const name = recordsFileName(shelf, await round.digest(bytes));
     view.listed[name] = [await round.cloud.put(name, bytes)];

@@ -9,7 +9,7 @@ export interface SyncParts {
   cloud: Cloud;
   /** SHA-256, in hex. */
   digest(bytes: Uint8Array): Promise<string>;
-  newId(): string;
+  mintId(): string;
   clock(): Instant;
   /** Only at the user's word, since a fault of this device would make every file look damaged. */
   removesDamaged?: boolean;

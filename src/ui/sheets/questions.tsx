@@ -1,4 +1,4 @@
-import { openSystemSettings } from '../../services/device/systemSettings';
+import { showPermissionSettings } from '../../services/device/systemSettings';
 import { currentWording } from '../../store/device';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -98,7 +98,7 @@ export async function showMessage(question: Question): Promise<void> {
 
 /** Explains a denied permission, with the way to the system settings where there is one. */
 export async function explainDenied(question: Question): Promise<void> {
-  if (!openSystemSettings) return showMessage(question);
+  if (!showPermissionSettings) return showMessage(question);
   if (await askToConfirm({ ...question, action: currentWording().t('common.openSettings') }))
-    await openSystemSettings();
+    await showPermissionSettings();
 }

@@ -24,6 +24,9 @@ async function main([name = '', ...args]: string[]): Promise<void> {
   await (await load()).run(args);
 }
 
+// A reader such as `head` may stop early.
+process.stdout.on('error', () => process.exit());
+
 main(process.argv.slice(2)).catch(async (error: unknown) => {
   console.error((await reasonFor(error)).replace(/\s*\n\s*/g, ' '));
   process.exitCode = 1;

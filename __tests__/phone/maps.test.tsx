@@ -8,13 +8,6 @@ import { renderApp } from '../support/renderApp';
 import { recordsOf, sailing } from '../support/sailings';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polyline: 'Polyline',
-  PROVIDER_GOOGLE: 'google',
-}));
 
 const all = (type: string) => screen.UNSAFE_queryAllByType(type as any);
 const chart = () => screen.queryByRole('img', { name: /^Chart with routes/ });

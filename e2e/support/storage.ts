@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
+import { retry } from 'es-toolkit/function';
 
 import { aPicture } from '../../__tests__/support/pictures';
 import { testLogbook } from '../../__tests__/support/testLogbook';
@@ -80,6 +81,11 @@ export async function storePhotoFiles(page: Page, records: RecordInputs) {
 
 /** The app's files in one folder, such as `photos`, by name and in base64. */
 export function storedFiles(page: Page, folder: string): Promise<Record<string, string>> {
+  // The app may delete or write a file between its listing and its reading.
+  return retry(() => readFolder(page, folder), { retries: 20, delay: 50 });
+}
+
+function readFolder(page: Page, folder: string): Promise<Record<string, string>> {
   return page.evaluate(async (name) => {
     const directory = await (
       await navigator.storage.getDirectory()
